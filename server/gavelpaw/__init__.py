@@ -1,0 +1,1 @@
+"""The Gavelpaw API server."""
