@@ -1,0 +1,30 @@
+import type { Billing } from '@/services/types';
+
+export type PurchaseOutcome = 'purchased' | 'cancelled' | 'error';
+
+/** Issues transaction ids with the `fake-` prefix that the dev server's verifier accepts. */
+export class FakeBilling implements Billing {
+  readonly transactionIds: string[] = [];
+
+  constructor(
+    private readonly getOutcome: () => PurchaseOutcome,
+    private readonly createUuid: () => string,
+  ) {}
+
+  getPrice(): Promise<string> {
+    return Promise.resolve('$0.99');
+  }
+
+  buy(productId: string): Promise<string | null> {
+    const outcome = this.getOutcome();
+    if (outcome === 'error') {
+      return Promise.reject(new Error(`Simulated store failure for productId=${productId}`));
+    }
+    if (outcome === 'cancelled') {
+      return Promise.resolve(null);
+    }
+    const transactionId = `fake-${this.createUuid()}`;
+    this.transactionIds.push(transactionId);
+    return Promise.resolve(transactionId);
+  }
+}
