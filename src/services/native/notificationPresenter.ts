@@ -1,6 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { i18n } from '@/i18n';
+
 import type { KeyValueStorage, NotificationPermission, NotificationPresenter } from '../types';
 
 const CHANNEL_ID = 'cases';
@@ -10,7 +12,7 @@ const PERMISSION_REQUESTED_KEY = 'notificationPermissionRequested';
 async function ensureChannel(): Promise<void> {
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: 'Case updates',
+      name: i18n.t('notifications:channelName'),
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
