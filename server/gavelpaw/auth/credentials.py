@@ -1,0 +1,68 @@
+"""Password flows. Each hashes between two database steps, so that it holds no connection."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, select
+
+from gavelpaw.auth.models import AuthSession, SignInCode
+from gavelpaw.auth.schemas import TokenPair
+from gavelpaw.auth.sessions import revoke_sessions, start_session
+from gavelpaw.auth.tokens import encode_token_pair
+from gavelpaw.context import AppContext
+from gavelpaw.database.transaction import Transaction
+from gavelpaw.errors import ApiError, ErrorCode
+from gavelpaw.rate_limits.service import RateLimit, count_attempt, reset_attempts
+from gavelpaw.users.locks import lock_user, lock_user_by_email
+from gavelpaw.users.models import User
+
+PASSWORD_LIMIT = RateLimit("password", max_attempts=10, window=timedelta(minutes=15))
+
+
+async def verify_password(
+    context: AppContext, *, password: str, condition: ColumnElement[bool], subject: object
+) -> str | None:
+    """Return the hash of the user matching `condition` if `password` is theirs, else None."""
+    await count_attempt(context, PASSWORD_LIMIT, subject=subject)
+    async with context.database.connect() as connection:
+        password_hash = await connection.scalar(select(User.password_hash).where(condition))
+    if not await context.password_hasher.verify(password, password_hash):
+        return None
+    await reset_attempts(context, PASSWORD_LIMIT, subject=subject)
+    return password_hash
+
+
+async def authenticate_password(context: AppContext, *, email: str, password: str) -> TokenPair:
+    verified_hash = await verify_password(
+        context, password=password, condition=User.email == email, subject=email
+    )
+    async with context.begin_transaction() as transaction:
+        user = await lock_user_by_email(transaction, email=email)
+        # Comparing under the lock also refuses a password that changed during the verification.
+        if user is None or user.password_hash != verified_hash:
+            raise ApiError(ErrorCode.INVALID_CREDENTIALS)
+        return encode_token_pair(context, start_session(transaction, user_id=user.id))
+
+
+async def replace_password(
+    context: AppContext, *, user_id: UUID, current_password: str, new_password: str
+) -> TokenPair:
+    verified_hash = await verify_password(
+        context, password=current_password, condition=User.id == user_id, subject=user_id
+    )
+    if verified_hash is None:
+        raise ApiError(ErrorCode.WRONG_PASSWORD)
+    new_hash = await context.password_hasher.hash(new_password)
+    async with context.begin_transaction() as transaction:
+        user = await lock_user(transaction, user_id=user_id)
+        if user.password_hash != verified_hash:
+            raise ApiError(ErrorCode.WRONG_PASSWORD)
+        await store_password_hash(transaction, user=user, password_hash=new_hash)
+        return encode_token_pair(context, start_session(transaction, user_id=user_id))
+
+
+async def store_password_hash(transaction: Transaction, *, user: User, password_hash: str) -> None:
+    """Set the password, and end every session and sign-in code that predates it."""
+    user.password_hash = password_hash
+    await revoke_sessions(transaction, AuthSession.user_id == user.id)
+    await transaction.session.execute(delete(SignInCode).where(SignInCode.user_id == user.id))

@@ -1,0 +1,37 @@
+from uuid import UUID
+
+from sqlalchemy import bindparam, case, func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+
+from gavelpaw.board.schemas import Board
+from gavelpaw.cases.models import Case, StoredVerdict
+from gavelpaw.database.engine import Executor
+from gavelpaw.users.models import User
+
+EVEN_FAULT = 50
+RECENT_CASE_COUNT = 12
+
+VIEWER_FAULT = case((Case.owner_id == User.id, StoredVerdict.fault_a), else_=StoredVerdict.fault_b)
+FAULTS_NEWEST_FIRST = array_agg(
+    aggregate_order_by(VIEWER_FAULT, Case.judged_at.desc(), Case.number.desc())
+)
+BOARD_QUERY = (
+    select(
+        func.count().label("case_count"),
+        func.count().filter(VIEWER_FAULT > EVEN_FAULT).label("viewer_loss_count"),
+        func.count().filter(VIEWER_FAULT < EVEN_FAULT).label("partner_loss_count"),
+        func.count().filter(VIEWER_FAULT == EVEN_FAULT).label("draw_count"),
+        func.count().filter(Case.is_ready_a, Case.is_ready_b).label("reconciled_count"),
+        FAULTS_NEWEST_FIRST[1:RECENT_CASE_COUNT].label("newest_faults"),
+    )
+    .select_from(User)
+    .join(Case, Case.couple_id == User.couple_id)
+    .join(StoredVerdict, StoredVerdict.case_id == Case.id)
+    .where(User.id == bindparam("user_id"), StoredVerdict.is_scored)
+)
+
+
+async def read_board(executor: Executor, *, user_id: UUID) -> Board:
+    tallies = (await executor.execute(BOARD_QUERY, {"user_id": user_id})).one()._asdict()
+    newest_faults = tallies.pop("newest_faults") or []
+    return Board(**tallies, recent_viewer_faults=newest_faults[::-1])

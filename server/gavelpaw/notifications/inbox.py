@@ -1,0 +1,48 @@
+"""Push without a vendor: notifications wait in PostgreSQL until the app acknowledges them."""
+
+from uuid import UUID
+
+from sqlalchemy import bindparam, delete, select
+
+from gavelpaw.clock import Clock, get_system_time
+from gavelpaw.database.engine import Database, Executor
+from gavelpaw.notifications.models import StoredNotification
+from gavelpaw.notifications.schemas import MAX_BATCH_SIZE, Notification
+from gavelpaw.notifications.sender import PushData
+from gavelpaw.realtime.events import Event, EventType, publish_events
+
+INBOX_QUERY = (
+    select(StoredNotification.__table__)
+    .where(StoredNotification.user_id == bindparam("user_id"))
+    .order_by(StoredNotification.created_at)
+    .limit(MAX_BATCH_SIZE)
+)
+
+
+class InboxPushSender:
+    def __init__(self, database: Database, *, clock: Clock = get_system_time) -> None:
+        self._database = database
+        self._clock = clock
+
+    async def send(self, user_id: UUID, title: str, body: str, data: PushData) -> None:
+        case_id = UUID(data["caseId"])
+        notification = StoredNotification(
+            user_id=user_id, case_id=case_id, title=title, body=body, created_at=self._clock()
+        )
+        event = Event(type=EventType.NOTIFICATION_CREATED, user_id=user_id, case_id=case_id)
+        async with self._database.begin() as session:
+            session.add(notification)
+            await publish_events(session, [event])
+
+
+async def read_notifications(executor: Executor, *, user_id: UUID) -> list[Notification]:
+    result = await executor.execute(INBOX_QUERY, {"user_id": user_id})
+    return [Notification.model_validate(row) for row in result.mappings()]
+
+
+async def delete_notifications(executor: Executor, *, user_id: UUID, ids: list[UUID]) -> None:
+    await executor.execute(
+        delete(StoredNotification).where(
+            StoredNotification.user_id == user_id, StoredNotification.id.in_(ids)
+        )
+    )
