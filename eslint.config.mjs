@@ -14,6 +14,7 @@ const LAYERS = [
   ['screens'],
   ['features'],
   ['components'],
+  ['store'],
   ['api'],
   ['hooks'],
   ['services'],
@@ -33,8 +34,9 @@ const nativeServiceImports = {
 function createLayerConfig(directories, layerIndex) {
   const higherDirectories = LAYERS.slice(0, layerIndex).flat();
   const higherLayerImports = higherDirectories.map((directory) => ({
-    // Route parameter types are shared with the layers that navigate.
-    regex: `^(@/|(\\.\\./){2,})${directory}/${directory === 'navigation' ? '(?!types$)' : ''}`,
+    regex: `^(@/|(\\.\\./){2,})${directory}/`,
+    // Screens take their route parameter types from the navigator.
+    allowTypeImports: directory === 'navigation',
     message: `src/${directories[0]} must not import from the higher layer src/${directory}.`,
   }));
 
