@@ -7,9 +7,8 @@ from importlib import resources
 from typing import Generic, TypeVar
 
 import openai
-from openai.types.chat import ChatCompletion
 from openai.types.shared_params import ResponseFormatJSONSchema
-from pydantic import BaseModel, ValidationError
+from pydantic import BaseModel, Field, ValidationError
 
 from gavelpaw.judging.errors import FailureReason, JudgingError
 
@@ -44,6 +43,21 @@ class ModelStep(Generic[OutputT]):
         }
 
 
+class _Message(BaseModel):
+    content: str
+
+
+class _Choice(BaseModel):
+    finish_reason: str
+    message: _Message
+
+
+class _Completion(BaseModel):
+    """The part of a response that is read. The openai package does not validate responses."""
+
+    choices: list[_Choice] = Field(min_length=1)
+
+
 class ModelClient:
     def __init__(
         self, *, base_url: str, model: str, api_key: str | None, timeout_seconds: float
@@ -60,12 +74,12 @@ class ModelClient:
             # User text goes to base_url only: no redirect, and no proxy from the environment.
             http_client=openai.DefaultAsyncHttpxClient(follow_redirects=False, trust_env=False),
         )
-        self._completions = self._client.chat.completions
+        self._completions = self._client.chat.completions.with_raw_response
 
     async def run_step(self, step: ModelStep[OutputT], payload: object) -> OutputT:
         """Send `payload` as a JSON user message. Errors drop their cause, which may quote it."""
         try:
-            completion = await self._completions.create(
+            response = await self._completions.create(
                 model=self._model,
                 messages=[
                     {"role": "system", "content": step.system_prompt},
@@ -84,17 +98,19 @@ class ModelClient:
         except openai.APIStatusError as error:
             detail = f"{step.name} got HTTP {error.status_code}"
             raise JudgingError(FailureReason.UNAVAILABLE, detail) from None
-        return _parse_output(step, completion)
+        return _parse_output(step, response.content)
 
     async def close(self) -> None:
         await self._client.close()
 
 
-def _parse_output(step: ModelStep[OutputT], completion: ChatCompletion) -> OutputT:
-    if not completion.choices or completion.choices[0].finish_reason != "stop":
-        raise JudgingError(FailureReason.INVALID_OUTPUT, f"{step.name} did not finish with 'stop'")
+def _parse_output(step: ModelStep[OutputT], response_body: bytes) -> OutputT:
     try:
-        return step.output_type.model_validate_json(completion.choices[0].message.content or "")
+        choice = _Completion.model_validate_json(response_body).choices[0]
+        if choice.finish_reason != "stop":
+            detail = f"{step.name} did not finish with 'stop'"
+            raise JudgingError(FailureReason.INVALID_OUTPUT, detail)
+        return step.output_type.model_validate_json(choice.message.content)
     except ValidationError:
         detail = f"{step.name} output does not match its schema"
         raise JudgingError(FailureReason.INVALID_OUTPUT, detail) from None
