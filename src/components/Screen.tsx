@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { createThemedStyles, spacing } from '@/theme';
+
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+
+interface ScreenProps extends ScreenFrameProps {
+  /** Stays visible below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Enables pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+export function Screen({ footer, onRefresh, children, ...frameProps }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const refreshControlProps = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <ScreenFrame {...frameProps}>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={onRefresh && <RefreshControl {...refreshControlProps} />}
+        contentContainerStyle={styles.scrollContent}
+      >
+        <View style={[styles.content, { marginBottom: footer ? 0 : insets.bottom }]}>
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}
+            style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  scrollContent: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.lg,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    backgroundColor: colors.background,
+  },
+}));
