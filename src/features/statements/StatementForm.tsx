@@ -1,0 +1,134 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type DefaultValues, FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import type { ZodType } from 'zod';
+
+import { TEXT_LIMITS } from '@/api/text';
+import type { BannerProps } from '@/components/Banner';
+import { FormField } from '@/components/FormField';
+import { Screen } from '@/components/Screen';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useIsOffline } from '@/hooks/useIsOffline';
+
+import { HelpButton } from './HelpButton';
+import { PrivateNoteField } from './PrivateNoteField';
+import { getWrittenTexts, type WrittenValues } from './schemas';
+import { SubmitFooter } from './SubmitFooter';
+import { SupportDialog } from './SupportDialog';
+import { useSafetyCheck } from './useSafetyCheck';
+
+interface StatementFormProps<Values extends WrittenValues> {
+  title: string;
+  schema: ZodType<Values, Values>;
+  defaultValues: DefaultValues<Values>;
+  /** The person who reads the statement with the verdict, and never reads the note, if known. */
+  readerName?: string;
+  submitLabel: string;
+  hasEnergyCost?: boolean;
+  canSubmitOffline?: boolean;
+  /** Disables submission and states why. */
+  blocker?: BannerProps;
+  /** Rendered above the statement field. */
+  children: ReactNode;
+  /** Rendered below the note field. */
+  secondaryActions: ReactNode;
+  onChange: (values: Values) => void;
+  onSubmit: (values: Values) => unknown;
+  onDiscard: () => void;
+}
+
+/** The screen on which one person writes a statement and a private note. */
+export function StatementForm<Values extends WrittenValues>({
+  title,
+  schema,
+  defaultValues,
+  readerName,
+  submitLabel,
+  hasEnergyCost = false,
+  canSubmitOffline = false,
+  blocker,
+  children,
+  secondaryActions,
+  onChange,
+  onSubmit,
+  onDiscard,
+}: StatementFormProps<Values>) {
+  const { t } = useTranslation('writing');
+  const isOffline = useIsOffline();
+  const checkSafety = useSafetyCheck();
+  const [isSupportVisible, setIsSupportVisible] = useState(false);
+  const form = useForm<Values, unknown, Values>({ resolver: zodResolver(schema), defaultValues });
+
+  // A subscription, because watching the values would re-render the screen on each keystroke.
+  const handleChange = useEffectEvent(onChange);
+  useEffect(() => {
+    let previousJson = JSON.stringify(form.getValues());
+    return form.subscribe({
+      formState: { values: true },
+      callback: ({ values }) => {
+        // The callback also runs when a field registers, which must not count as an edit.
+        const json = JSON.stringify(values);
+        if (json !== previousJson) handleChange({ ...values });
+        previousJson = json;
+      },
+    });
+  }, [form]);
+
+  const submission = useAsyncAction(({ isSafetyChecked }: { isSafetyChecked: boolean }) =>
+    form.handleSubmit(async (values) => {
+      Keyboard.dismiss();
+      if (!isSafetyChecked && (await checkSafety(getWrittenTexts(values))))
+        setIsSupportVisible(true);
+      else await onSubmit(values);
+    })(),
+  );
+
+  const offlineBlocker: BannerProps | undefined =
+    isOffline && !canSubmitOffline
+      ? { icon: 'cloud-offline-outline', tone: 'energy', message: t('offline') }
+      : undefined;
+
+  const audience = {
+    name: readerName,
+    context: readerName === undefined ? 'unnamed' : undefined,
+  } as const;
+
+  const footer = (
+    <SubmitFooter
+      schema={schema}
+      label={submitLabel}
+      hasEnergyCost={hasEnergyCost}
+      blocker={offlineBlocker ?? blocker}
+      error={submission.error}
+      isPending={submission.isPending}
+      onSubmit={() => submission.run({ isSafetyChecked: false })}
+    />
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen title={title} headerAction={<HelpButton />} footer={footer}>
+        {children}
+        <FormField
+          name="statement"
+          label={t('statement.label')}
+          labelSuffix={t('statement.audience', audience)}
+          limits={TEXT_LIMITS.statement}
+          minHeight={170}
+          placeholder={t('statement.placeholder')}
+          autoComplete="off"
+        />
+        <PrivateNoteField hint={t('note.hint', audience)} />
+        {secondaryActions}
+      </Screen>
+      <SupportDialog
+        isVisible={isSupportVisible}
+        onClose={() => setIsSupportVisible(false)}
+        onDiscard={onDiscard}
+        onSendAnyway={() => submission.run({ isSafetyChecked: true })}
+      />
+    </FormProvider>
+  );
+}
