@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import type { IconName } from '@/components/Icon';
+import type { MascotMood } from '@/components/mascot/Mascot';
+import { MascotMessage } from '@/components/MascotMessage';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { Screen } from '@/components/Screen';
+import { Column, Spacer } from '@/components/Stack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { spacing, type Tone } from '@/theme';
+
+interface StatusViewProps {
+  mood: MascotMood;
+  caseTitle: string;
+  status: { label: string; icon: IconName; tone: Tone };
+  /** The content of the card below the status. */
+  children: ReactNode;
+  actions: ReactNode;
+}
+
+/** The layout of a case without a verdict: waiting, failed, withdrawn or expired. */
+export function StatusView({ mood, caseTitle, status, children, actions }: StatusViewProps) {
+  const { t } = useTranslation('cases');
+  useAnnouncement(status.label);
+  return (
+    <Screen title={t('title')}>
+      <OfflineBanner />
+      <Column style={{ paddingVertical: spacing.sm }}>
+        <MascotMessage mood={mood} title={caseTitle} titleVariant="display">
+          <Badge {...status} />
+        </MascotMessage>
+      </Column>
+      <Card gap="lg">{children}</Card>
+      <Spacer />
+      <Column gap="sm">{actions}</Column>
+    </Screen>
+  );
+}
+
+export function StatusExplanation({ title, message }: { title: string; message: string }) {
+  return (
+    <Column gap="xs">
+      <AppText variant="bodyBold" isCentered>
+        {title}
+      </AppText>
+      <AppText color="textSecondary" isCentered>
+        {message}
+      </AppText>
+    </Column>
+  );
+}
