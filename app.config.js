@@ -1,5 +1,5 @@
 /** Server pages that open in the app when it is installed. */
-const APP_LINK_PATH_PREFIXES = ['/invite/', '/open/'];
+const APP_LINK_PATH_PREFIXES = ['/invite/', '/case/'];
 
 /** Adds universal links and app links for the server's host. Both systems require HTTPS. */
 module.exports = ({ config }) => {

@@ -43,5 +43,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  globalSetup: '<rootDir>/test/server/globalSetup.js',
+  globalTeardown: '<rootDir>/test/server/globalTeardown.js',
   testTimeout: 60_000,
 };

@@ -76,7 +76,7 @@ async function checkAndroidProject(projectDirectory) {
     .map(({ $ }) => `${$['android:scheme']}://${$['android:host']}${$['android:pathPrefix']}`);
 
   assert(configPlugins.AndroidConfig.Scheme.hasScheme('gavelpaw', manifest));
-  assert.deepEqual(appLinks, [`https://${RELEASE_HOST}/invite/`, `https://${RELEASE_HOST}/open/`]);
+  assert.deepEqual(appLinks, [`https://${RELEASE_HOST}/invite/`, `https://${RELEASE_HOST}/case/`]);
   assert.equal(Manifest.getMainApplicationOrThrow(manifest).$['android:allowBackup'], 'false');
   assert.deepEqual(
     mergePermissions([manifest, ...(await readLibraryManifests())]),

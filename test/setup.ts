@@ -2,9 +2,14 @@ import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { WebSocket } from 'ws';
 
-jest.mock('@react-native-community/netinfo', () =>
-  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
-);
+import { resetAppState } from './platform/appState';
+import { resetLinking } from './platform/linking';
+import { resetNetwork } from './platform/network';
+
+jest.mock('@react-native-community/netinfo', () => ({
+  ...jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+  useNetInfo: jest.requireActual('./platform/network').useNetInfo,
+}));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -21,3 +26,9 @@ Object.assign(globalThis, { WebSocket });
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'Segmenter']) {
   Reflect.deleteProperty(Intl, name);
 }
+
+beforeEach(() => {
+  resetAppState();
+  resetLinking();
+  resetNetwork();
+});
