@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from sqlalchemy import bindparam, case, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
 
 from gavelpaw.board.schemas import Board
 from gavelpaw.cases.models import Case, StoredVerdict
@@ -12,9 +11,7 @@ EVEN_FAULT = 50
 RECENT_CASE_COUNT = 12
 
 VIEWER_FAULT = case((Case.owner_id == User.id, StoredVerdict.fault_a), else_=StoredVerdict.fault_b)
-FAULTS_NEWEST_FIRST = array_agg(
-    aggregate_order_by(VIEWER_FAULT, Case.judged_at.desc(), Case.number.desc())
-)
+FAULTS_OLDEST_FIRST = func.array_agg(VIEWER_FAULT).aggregate_order_by(Case.judged_at, Case.number)
 BOARD_QUERY = (
     select(
         func.count().label("case_count"),
@@ -22,7 +19,7 @@ BOARD_QUERY = (
         func.count().filter(VIEWER_FAULT < EVEN_FAULT).label("partner_loss_count"),
         func.count().filter(VIEWER_FAULT == EVEN_FAULT).label("draw_count"),
         func.count().filter(Case.is_ready_a, Case.is_ready_b).label("reconciled_count"),
-        FAULTS_NEWEST_FIRST[1:RECENT_CASE_COUNT].label("newest_faults"),
+        FAULTS_OLDEST_FIRST.label("faults"),
     )
     .select_from(User)
     .join(Case, Case.couple_id == User.couple_id)
@@ -33,5 +30,5 @@ BOARD_QUERY = (
 
 async def read_board(executor: Executor, *, user_id: UUID) -> Board:
     tallies = (await executor.execute(BOARD_QUERY, {"user_id": user_id})).one()._asdict()
-    newest_faults = tallies.pop("newest_faults") or []
-    return Board(**tallies, recent_viewer_faults=newest_faults[::-1])
+    faults = tallies.pop("faults") or []
+    return Board(**tallies, recent_viewer_faults=faults[-RECENT_CASE_COUNT:])

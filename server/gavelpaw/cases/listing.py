@@ -47,7 +47,7 @@ def build_case_summary(row: dict[str, Any], *, now: datetime) -> CaseSummary:
     fields = resolve_base_fields(row, now=now)
     fields["fault_a"] = row["fault_a"] if row["is_scored"] else None
     fields["is_reconciled"] = row["is_ready_a"] and row["is_ready_b"]
-    return CaseSummary.model_validate(fields, by_alias=False)
+    return CaseSummary.model_validate(fields)
 
 
 async def read_case_page(

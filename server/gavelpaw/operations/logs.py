@@ -37,13 +37,17 @@ def create_log_formatter() -> logging.Formatter:
     )
 
 
-def configure_logging() -> None:
+def route_structlog_to_logging() -> None:
     structlog.configure(
         processors=[structlog.stdlib.render_to_log_kwargs],
         logger_factory=structlog.stdlib.LoggerFactory(),
         wrapper_class=structlog.stdlib.BoundLogger,
         cache_logger_on_first_use=True,
     )
+
+
+def configure_logging() -> None:
+    route_structlog_to_logging()
     handler = logging.StreamHandler()
     handler.setFormatter(create_log_formatter())
     logging.basicConfig(level=logging.INFO, handlers=[handler], force=True)
