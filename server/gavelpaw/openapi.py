@@ -11,6 +11,23 @@ from gavelpaw.realtime.schemas import SocketAuthentication, UserEvent
 OUTPUT_PATH = Path(__file__).parent.parent / "openapi.json"
 
 
+def describe_response(schema_name: str, description: str) -> dict[str, object]:
+    schema = {"$ref": f"#/components/schemas/{schema_name}"}
+    return {"description": description, "content": {"application/json": {"schema": schema}}}
+
+
+# FastAPI leaves WebSocket routes out, and code generators skip schemas that no operation uses.
+EVENTS_HANDSHAKE = {
+    "tags": ["sockets"],
+    "description": "WebSocket handshake. The client's first message is a `SocketAuthentication`.",
+    "operationId": "subscribe_to_events",
+    "responses": {
+        "101": describe_response("UserEvent", "Each message from the server."),
+        "404": describe_response("ErrorResponse", "The request is not a WebSocket handshake."),
+    },
+}
+
+
 def render_openapi_document() -> str:
     document = create_api().openapi()
     _, socket_schemas = models_json_schema(
@@ -18,6 +35,7 @@ def render_openapi_document() -> str:
         ref_template="#/components/schemas/{model}",
     )
     document["components"]["schemas"] |= socket_schemas["$defs"]
+    document["paths"]["/events"] = {"get": EVENTS_HANDSHAKE}
     return json.dumps(document, indent=2) + "\n"
 
 
