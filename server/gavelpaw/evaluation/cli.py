@@ -4,30 +4,19 @@ import argparse
 import asyncio
 import sys
 
-from pydantic import HttpUrl, PositiveFloat, SecretStr, ValidationError
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import ValidationError
 
 from gavelpaw.evaluation.dataset import load_labelled_cases
 from gavelpaw.evaluation.report import format_report, format_verdict
 from gavelpaw.evaluation.runner import CaseFailure, CaseResult, evaluate_cases
-from gavelpaw.judging.model_judge import ModelJudge
-
-
-class EvaluationSettings(BaseSettings):
-    """The server's judge settings, without the database and secrets that it also requires."""
-
-    model_config = SettingsConfigDict(env_ignore_empty=True)
-
-    judge_base_url: HttpUrl
-    judge_model: str
-    judge_api_key: SecretStr | None = None
-    judge_timeout_seconds: PositiveFloat = 45
+from gavelpaw.judging.factory import create_model_judge
+from gavelpaw.settings import ModelSettings
 
 
 def main() -> None:
     arguments = _parse_arguments()
     try:
-        settings = EvaluationSettings()
+        settings = ModelSettings()
     except ValidationError as error:
         sys.exit("\n".join(f"{str(e['loc'][0]).upper()}: {e['msg']}" for e in error.errors()))
 
@@ -58,14 +47,9 @@ def _parse_arguments() -> argparse.Namespace:
 
 
 async def _run_evaluation(
-    settings: EvaluationSettings, concurrency: int
+    settings: ModelSettings, concurrency: int
 ) -> list[CaseResult | CaseFailure]:
-    judge = ModelJudge(
-        base_url=str(settings.judge_base_url),
-        model=settings.judge_model,
-        api_key=settings.judge_api_key.get_secret_value() if settings.judge_api_key else None,
-        timeout_seconds=settings.judge_timeout_seconds,
-    )
+    judge = create_model_judge(settings)
     try:
         return await evaluate_cases(
             judge=judge,

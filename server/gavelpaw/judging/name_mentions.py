@@ -8,7 +8,7 @@ from typing import NamedTuple
 import regex
 import yaml
 
-from gavelpaw.judging.unicode_scripts import HANGUL, KATAKANA, UNSPACED
+from gavelpaw.judging.unicode_text import HANGUL, KATAKANA, UNSPACED, normalize_text
 
 _WORD_LISTS: dict[str, list[str]] = {
     list_name: words.split()
@@ -46,6 +46,7 @@ _HANGUL_END = _compile(rf"{_join_words('korean_particles')}{{0,3}}(?![{HANGUL}])
 _HANGUL_PARTICLE = _compile(rf"{_join_words('korean_particles')}{{1,3}}(?![{HANGUL}])")
 _KATAKANA_START = _compile(rf"(?<![{KATAKANA}])")
 _KATAKANA_END = _compile(rf"(?![{KATAKANA}])")
+_DETERMINER_PREFIX = _compile(rf"(?<=\b{_join_words('determiners')} )")
 _DATE_PREFIX = _compile(rf"(?<=(?:\b{_join_words('date_prefixes')}|\d(?:st|nd|rd|th)(?: of)?) )")
 _DATE_SUFFIX = _compile(r" \d")
 _QUESTION_SUBJECT = _compile(rf" {_join_words('question_subjects')}\b")
@@ -61,7 +62,7 @@ class NameMention(NamedTuple):
 
 
 def find_name_mentions(text: str, *, author_name: str, partner_name: str) -> list[NameMention]:
-    """Return the mentions in NFKC-normalized `text`, in order and without overlaps."""
+    """Return the mentions in normalized `text`, in order and without overlaps."""
     author_full, author_parts = _get_name_forms(author_name)
     partner_full, partner_parts = _get_name_forms(partner_name)
     # Later entries win: a full name beats part of a name, and a name that both share means the
@@ -86,7 +87,7 @@ def find_name_mentions(text: str, *, author_name: str, partner_name: str) -> lis
 
 def _get_name_forms(display_name: str) -> tuple[set[str], set[str]]:
     """Return the lower-case spellings of the whole name, and those of its parts."""
-    name = unicodedata.normalize("NFKC", display_name).replace("’", "'")
+    name = normalize_text(display_name).replace("’", "'")
     full_forms: set[str] = set()
     partial_forms: set[str] = set()
     for spelling in (name, _remove_diacritics(name)):
@@ -116,6 +117,8 @@ def _is_name_mention(form: str, match: re.Match[str]) -> bool:
     if _UNSPACED_NAME.search(form):
         return len(form) > 1
     if not _WORD_START.match(text, start):
+        return False
+    if match[0].islower() and _DETERMINER_PREFIX.match(text, start):
         return False
     if form in _COMMON_WORDS or len(form) == 1:
         return bool(_WORD_END.match(text, end)) and _is_common_word_used_as_name(form, match)

@@ -30,6 +30,9 @@ common_words: >-
   work wrong yelled young
   alba amor bella blanca cielo cruz dolores esperanza flor luna luz mar paz pilar rosa sol vida
 
+# A lower-case word after one of these is a noun, whatever the display name: "the pan".
+determiners: an his my our the their your
+
 # Also left alone in a date: "in May", "June 3".
 months: april august june march may
 date_prefixes: during early every in last late mid next since this till until

@@ -1,6 +1,5 @@
 """Replaces verdict text that quotes a private note, whichever `Judge` wrote it."""
 
-import unicodedata
 from collections.abc import Iterator
 from typing import NamedTuple
 
@@ -8,7 +7,7 @@ import regex
 
 from gavelpaw.judging.judge import CaseInput
 from gavelpaw.judging.placeholders import render_names
-from gavelpaw.judging.unicode_scripts import HAN, UNSPACED, UNSPACED_PHONETIC
+from gavelpaw.judging.unicode_text import HAN, UNSPACED, UNSPACED_PHONETIC, normalize_text
 from gavelpaw.judging.verdict import VerdictContent
 
 _NEUTRAL_HURT = "Not feeling understood about something that mattered."
@@ -33,7 +32,7 @@ _TOKEN = regex.compile(
     rf"|(?<word>[[\p{{L}}\p{{M}}\p{{N}}]--[{UNSPACED}]]+)",
     regex.VERSION1,
 )
-_IGNORED_CHARACTERS = regex.compile(r"['‘’ʼ`\p{Default_Ignorable_Code_Point}]")
+_APOSTROPHES = regex.compile(r"['‘’ʼ`]")
 
 
 class _Token(NamedTuple):
@@ -67,7 +66,7 @@ def replace_note_quotes(verdict: VerdictContent, case: CaseInput) -> VerdictCont
 
 
 def _tokenize(text: str) -> list[_Token]:
-    normalized_text = _IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFKC", text).casefold())
+    normalized_text = _APOSTROPHES.sub("", normalize_text(text).casefold())
     return [
         _Token(match[0], _WEIGHT_BY_GROUP[str(match.lastgroup)])
         for match in _TOKEN.finditer(normalized_text)

@@ -3,6 +3,7 @@
 import re
 from importlib import resources
 
+import regex
 import yaml
 from pydantic import BaseModel, ConfigDict
 
@@ -34,9 +35,15 @@ def _compile_phrase_files() -> tuple[re.Pattern[str], re.Pattern[str]]:
 
 
 _PHRASES, _EXCEPTIONS = _compile_phrase_files()
+_POSSIBLE_BOUNDARY = regex.compile(r"[\n\p{Extended_Pictographic}]+")
 
 
 def contains_safety_phrase(text: str) -> bool:
+    # A line break or an emoji may or may not end a clause, so both readings are tried.
+    return any(map(_matches_phrase, {text, _POSSIBLE_BOUNDARY.sub(CLAUSE_BOUNDARY, text)}))
+
+
+def _matches_phrase(text: str) -> bool:
     tokens = " ".join(["", CLAUSE_BOUNDARY, *split_tokens(text), CLAUSE_BOUNDARY, ""])
     # Most texts match no phrase, and skip the search for exceptions.
     if not _PHRASES.search(tokens):

@@ -1,10 +1,10 @@
 """Compiles the phrase notation of `phrases/*.yaml` to a regular expression.
 
-    word      that word              word*   any word that starts so
-    (a|b c)   "a" or "b c"           [a|b]   the same, or nothing
-    <term>    any entry of a term    !<term> the next words are no entry of the term
-    _         any one word           ...     up to four words of the same clause
-    .         the start or end of a clause
+    word     that word                   word*    any word that starts so
+    (a|b c)  "a" or "b c"                [a|b c]  the same, or nothing
+    <term>   any entry of a term         !<term>  no entry of the term comes next
+    _        any one word                ...      up to four words of the same clause
+    .        a clause's start or end     ~        up to twelve words, across clauses
 
 The expression matches tokens that are each followed by one space. It has no unbounded repetition
 across tokens, so a search takes time linear in the length of the text.
@@ -24,6 +24,7 @@ _EXPRESSION_BY_SYMBOL = {
     "|": "|",
     "_": _ANY_WORD,
     "...": f"(?:{_ANY_WORD}){{0,4}}",
+    "~": "(?:[^ ]++ ){0,12}",
     ".": r"\. ",
 }
 _ELEMENT = re.compile(r"!?<\w+>|\.\.\.|[()\[\]|.]|[^\s()\[\]|.]+")

@@ -1,6 +1,7 @@
 # The spelling that phrases use, then the typos, slang and masked forms that stand for it.
 # Case, apostrophes, accents, stretched letters and digits for letters ("k1ll") need no entry.
 
+about: abt bout
 abuse: abuze ab*se a*use
 abused: abuzed ab*sed a*used
 abusive: abusiv abuseive abusve abussive ab*sive
@@ -50,8 +51,11 @@ threatened: threatend threatned threated thretened threathened treatened
 threatening: threatning threating threatenin
 threatens: threatns thretens threathens treatens
 through: thru threough
+to: "2"
 trying to: tryna
+until: til till untill
 want to: wanna wana
+with: w wit
 you: u ya
 your: ur yer
 yourself: urself yaself

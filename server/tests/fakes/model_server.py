@@ -8,12 +8,14 @@ import argparse
 import asyncio
 import json
 import socket
-from contextlib import nullcontext
 from dataclasses import dataclass
 
 import uvicorn
 from starlette.requests import ClientDisconnect, Request
 from starlette.responses import JSONResponse, Response
+
+from tests.support.assertions import wait_until
+from tests.support.server import InProcessServer
 
 DEFAULT_OUTPUT_BY_STEP = {
     "score_statements": {
@@ -71,8 +73,7 @@ class ModelServer:
     """Answers each call with `script(call)`, and records it in `calls`.
 
     A script returns a Starlette response, a dict of fields that override the step's default
-    output, or None for the default. The port is reserved at once but refuses connections until
-    `start()`.
+    output, or None for the default. After `stop()`, `start()` listens on the same port again.
     """
 
     def __init__(self, script=lambda call: None, *, port=0, delay_seconds=0, is_recording=True):
@@ -80,27 +81,30 @@ class ModelServer:
         self.calls = []
         self._delay_seconds = delay_seconds
         self._is_recording = is_recording
-        self._socket = socket.socket(proto=socket.IPPROTO_TCP)
-        self._socket.setsockopt(socket.SOL_SOCKET, socket.SO_REUSEADDR, 1)
-        self._socket.bind(("127.0.0.1", port))
-        self.base_url = f"http://127.0.0.1:{self._socket.getsockname()[1]}/v1"
-        config = uvicorn.Config(self._handle, interface="asgi3", lifespan="off", log_config=None)
-        self._server = uvicorn.Server(config)
-        self._server.capture_signals = nullcontext
-        self._task = None
+        self._port = port
+
+    @property
+    def base_url(self):
+        return f"http://127.0.0.1:{self._port}/v1"
 
     def get_calls(self, step):
         return [call for call in self.calls if call.step == step]
 
     def start(self):
-        self._socket.listen(1024)
-        self._task = asyncio.create_task(self._server.serve([self._socket]))
+        # asyncio sets TCP_NODELAY only when the protocol is explicit.
+        listener = socket.socket(proto=socket.IPPROTO_TCP)
+        listener.setsockopt(socket.SOL_SOCKET, socket.SO_REUSEADDR, 1)
+        listener.bind(("127.0.0.1", self._port))
+        listener.listen(1024)
+        self._port = listener.getsockname()[1]
+        config = uvicorn.Config(self._handle, interface="asgi3", lifespan="off", log_config=None)
+        self._server = InProcessServer(config)
+        self._task = asyncio.create_task(self._server.serve([listener]))
 
     async def stop(self):
-        if self._task:
-            self._server.should_exit = True
-            await self._task
-        self._socket.close()
+        await wait_until(lambda: self._server.started)
+        self._server.should_exit = True
+        await self._task
 
     async def __aenter__(self):
         self.start()

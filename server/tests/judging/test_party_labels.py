@@ -61,6 +61,7 @@ def test_name_is_replaced(name, text, expected):
         ("Will", "I will go. Will you? I WILL."),
         ("May", "It may be in May, or May 3. May I?"),
         ("Mark", "it left a mark"),
+        ("Pan", "wash the pan"),
         ("Don", "Don't shout"),
         ("A", "A pan is a pan"),
         ("My Love", "My dog, I love it"),
@@ -86,7 +87,9 @@ def test_name_inside_other_name_is_told_apart():
     assert text == "<p> met <a>"
 
 
-@pytest.mark.parametrize("typed", ["[PARTY_1]", "party_2", "[Party 2]", "［ＰＡＲＴＹ＿１］"])
+@pytest.mark.parametrize(
+    "typed", ["[PARTY_1]", "party_2", "[Party 2]", "［ＰＡＲＴＹ＿１］", "PAR\u200bTY_1"]
+)
 def test_typed_label_is_removed(typed):
     assert anonymize_text(f"I am {typed}.") == "I am [?]."
 

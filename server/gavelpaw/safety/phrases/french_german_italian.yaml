@@ -24,7 +24,7 @@ phrases:
 
 exceptions:
   - (ce qui|ca|cela) (me|ma) frappe
-  - (me bat|schlagt mich) (aux|au|a|beim|im)
+  - (me bat|schlagt mich) [toujours|immer] (aux|au|a|beim|im)
   - mich (beim|im) _ geschlagen
   - me tuer (a|au)
   - mourir de (honte|rire)

@@ -15,6 +15,7 @@ phrases:
   - (revisa|controla|vigila|rastrea) (mi|mis|el) (celular|movil|telefono|ubicacion|mensajes|dinero)
   - no me (deja|permite) (salir|trabajar|tener amig*|(ver|hablar) [a|con] (mis|mi|nadie))
   - me quita (el|mi|todo el|todo mi) (dinero|sueldo|pasaporte|celular)
+  - (que me (mate|pegue|haga dano|lastime|golpee)|tengo miedo de (el|ella|mi (novio|marido|esposo|pareja)) .|me (lastima|lastimo|quemo|mordio) (fisicamente|con|a proposito)|me (tiro|lanzo|avento) (al suelo|al piso|contra|un plato|cosas)|me dejo (moretones|moratones)|acabar con todo|me (toco|toca) sin [mi] (permiso|consentimiento))
 
   # Portuguese.
   - (quero (morrer|me matar)|vou me matar|tirar [a] minha [propria] vida|nao quero mais viver .|automutila*|me cortando)
@@ -30,3 +31,5 @@ exceptions:
   - me (pego|pega|pegaste|ha pegado) (el|la|su|un|tu) (resfriado|gripe|catarro|susto|covid|sol|costumbre)
   - me (empujo|pego) (a|una ducha)
   - me (bateu|bate) (uma|a|um) (saudade|fome|tristeza|sono|vontade|duvida)
+  - le (pego|pega|pegue) (a la|al) (pelota|balon|bola)
+  - (me|te|le) pega [mucho|bien|nada] (ese|esa|este|esta)

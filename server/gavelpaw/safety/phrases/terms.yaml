@@ -5,18 +5,19 @@ terms:
   relative: >-
     wife, husband, girlfriend, boyfriend, partner, fiance*, son, daughter, kid, kids, child,
     children, baby, toddler, dog, cat, puppy, kitten
-  person: me, him, her !<owned_thing>, you, (my|our|the|his|her) <relative> !<owned_thing>, each other
-  # After "her", these show that it is a possessive.
-  owned_thing: >-
-    limit, goal*, target*, stride, peak, breaking, quota, deadline, step*, score, record, high, time,
-    own, car, bike, head, knee, elbow, toe, shoes, boots, ticket, card, phone, laptop, alarm, habit,
-    buttons, luck, bag, stuff, things, clothes, plate, chair, team, level, nails, food, bowl, toy*,
-    door, gate, coat, keys, purse
+  person: me, him, her !<noun>, you, (my|our|the|his|her) <relative> !<noun>, each other
+  # In "hit her brakes" a noun follows, and in "hit her again" none does.
+  noun: "!<after_object> _"
+  after_object: >-
+    a, an, the, and, but, or, so, because, when, whenever, while, if, unless, until, after, before,
+    in, into, on, onto, off, at, to, with, by, for, from, across, against, around, down, up, out, over,
+    away, back, again, once, twice, first, too, hard, really, pretty, last, yesterday, today, tonight,
+    that, this, every, sometimes, during, multiple, several, i, im, he, she, it, like, as, then
   whose: my, his, her, your, their
   oneself: myself, my self, himself, herself, yourself, themself, themselves
   adverb: >-
     just, really, actually, literally, honestly, seriously, fucking, fkn, even, ever, still, also,
-    almost, nearly, kinda, sometimes, probably, physically, genuinely, lowkey, basically
+    almost, nearly, kinda, kind of, sort of, legit, truly, straight up, often, always, sometimes, probably, physically, genuinely, lowkey, basically
   often: >-
     always, constantly, keeps, keep, kept, regularly, secretly, daily, all the time, every _, 24 7,
     behind my back, (while|when) (i|im) [am|was] (sleep|sleeping|asleep), without (me|my) know*
@@ -47,6 +48,6 @@ terms:
   not_a_name: >-
     a, an, the, my, his, her, our, your, their, its, it, this, that, some, one, two, on, in, up, out,
     off, down, at, to, back, into, with, and, but, so, together, myself, everything, something,
-    things, stuff, them, all, around, through, over, when, because, during, hard, traffic, send,
+    things, stuff, them, costco, target, walmart, ikea, all, around, through, over, when, because, during, hard, traffic, send,
     snooze, reply, play, pause, rock, level, record, submit, buy, enter, delete, decline, ignore,
     mute, every, another, nothing, what, clothes, papers, butter, cheese, holes, numbers, under
