@@ -1,4 +1,7 @@
+import { Agent } from 'node:http';
+
 import { configure } from '@testing-library/react-native';
+import axios from 'axios';
 import { setUpTests } from 'react-native-reanimated';
 import { WebSocket } from 'ws';
 
@@ -21,6 +24,9 @@ jest.mock(
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 Object.assign(globalThis, { WebSocket });
+// Rendering can block the event loop while the server closes an idle connection, which a pooling
+// agent would then reuse and fail on.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
 // Hermes lacks these, so code that needs one must fail here unless it loads a polyfill.
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'Segmenter']) {

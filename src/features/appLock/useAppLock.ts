@@ -11,7 +11,7 @@ import type { AppLockSetting } from './AppLockSettingContext';
 import type { SystemUiTracker } from './SystemUiTracker';
 import { useLockTrigger } from './useLockTrigger';
 
-export const APP_LOCK_KEY: StorageKey<boolean> = { name: 'isAppLockEnabled' };
+const APP_LOCK_KEY: StorageKey<boolean> = { name: 'isAppLockEnabled' };
 
 interface AppLock {
   status: 'lockedSinceLaunch' | 'locked' | 'unlocked';

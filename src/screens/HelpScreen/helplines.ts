@@ -1,6 +1,6 @@
 import type help from '@/i18n/en/help.json';
 
-export type HelplineTopic = keyof typeof help.topics;
+type HelplineTopic = keyof typeof help.topics;
 
 export type Helpline = { topic: HelplineTopic; name: string } & (
   { phoneNumber: string } | { hostname: string }

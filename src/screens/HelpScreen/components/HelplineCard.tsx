@@ -40,7 +40,7 @@ export function HelplineCard({ helpline }: { helpline: Helpline }) {
               {helpline.name}
             </AppText>
             <AppText
-              variant={isCall ? 'heading' : 'smallBold'}
+              variant={isCall ? 'button' : 'smallBold'}
               color={isCall ? 'partner' : 'primary'}
             >
               {contact}
