@@ -4,6 +4,7 @@ import { useSyncExternalStore } from 'react';
 
 const listeners = new Set<() => void>();
 const failingRoutes = new Set<string>();
+const droppedResponseRoutes = new Set<string>();
 let isConnected = true;
 
 /** The app's requests in this test, as "METHOD /path". */
@@ -33,15 +34,26 @@ export function failRequests(route: string) {
   return () => failingRoutes.delete(route);
 }
 
+/** Like `failRequests`, but each request reaches the server before it fails. */
+export function dropResponses(route: string) {
+  droppedResponseRoutes.add(route);
+  return () => droppedResponseRoutes.delete(route);
+}
+
 export function resetNetwork() {
   isConnected = true;
   failingRoutes.clear();
+  droppedResponseRoutes.clear();
   requestLog.length = 0;
-  axios.defaults.adapter = (config) => {
+  axios.defaults.adapter = async (config) => {
     const route = `${config.method.toUpperCase()} ${config.url}`;
+    const networkError = new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     requestLog.push(route);
-    return isConnected && !failingRoutes.has(route)
-      ? axios.getAdapter('http')(config)
-      : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
+    if (!isConnected || failingRoutes.has(route)) throw networkError;
+
+    const response = axios.getAdapter('http')(config);
+    if (!droppedResponseRoutes.has(route)) return response;
+    await Promise.allSettled([response]);
+    throw networkError;
   };
 }
