@@ -4,6 +4,7 @@ import argparse
 import asyncio
 import logging
 import sys
+from collections.abc import Coroutine
 
 import uvicorn
 from sqlalchemy.exc import DBAPIError
@@ -18,25 +19,29 @@ from gavelpaw.database.migrate import upgrade_database
 from gavelpaw.operations.logs import configure_logging
 
 
-def prepare_database(settings: DevSettings, *, should_reset: bool) -> None:
+def run_database_command(command: Coroutine[None, None, None]) -> None:
     try:
-        if should_reset:
-            asyncio.run(drop_database(settings.database_url))
-        asyncio.run(create_database_if_missing(settings.database_url))
+        asyncio.run(command)
     except (DatabaseUnavailableError, DBAPIError) as error:
         cause = str(error.__cause__).partition("\n")[0]
         sys.exit(f"Cannot use the PostgreSQL server in DATABASE_URL: {cause}")
-    upgrade_database(settings.database_url)
-    asyncio.run(seed_database(settings))
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(prog="python -m dev", description=__doc__)
     parser.add_argument("--reset", action="store_true", help="drop and recreate the database")
+    parser.add_argument("--drop", action="store_true", help="drop the database and exit")
     arguments = parser.parse_args()
 
     settings = DevSettings()
-    prepare_database(settings, should_reset=arguments.reset)
+    if arguments.reset or arguments.drop:
+        run_database_command(drop_database(settings.database_url))
+    if arguments.drop:
+        return
+    run_database_command(create_database_if_missing(settings.database_url))
+    upgrade_database(settings.database_url)
+    run_database_command(seed_database(settings))
+
     configure_logging()
     # A line per request would bury the fakes' mail and Expo's output in the shared terminal.
     logging.getLogger(middleware.__name__).setLevel(logging.WARNING)

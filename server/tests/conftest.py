@@ -24,6 +24,11 @@ from tests.support.payloads import build_sign_up
 from tests.support.server import SocketClient, serve_app
 
 
+def pytest_configure():
+    # The default of structlog renders tracebacks with locals, which blocks the loop for seconds.
+    route_structlog_to_logging()
+
+
 @pytest.fixture(scope="session")
 async def database_url():
     async with create_migrated_database() as url:
@@ -186,7 +191,6 @@ async def open_socket(server_address):
 @pytest.fixture
 def log_output():
     """Everything that the server logs, in the production format."""
-    route_structlog_to_logging()
     handler = logging.StreamHandler(io.StringIO())
     handler.setFormatter(create_log_formatter())
     logger = logging.getLogger("gavelpaw")

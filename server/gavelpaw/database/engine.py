@@ -20,7 +20,7 @@ CONNECT_TIMEOUT_SECONDS = 3
 QUERY_TIMEOUT_SECONDS = 10
 # Connection exception, transaction rollback, insufficient resources, operator intervention.
 TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
-DRIVER_ERRORS = (OSError, asyncpg.PostgresError, asyncpg.InterfaceError)
+CONNECT_ERRORS = (OSError, asyncpg.PostgresError, asyncpg.InterfaceError)
 
 
 class DatabaseUnavailableError(ApiError):
@@ -32,7 +32,7 @@ class DatabaseUnavailableError(ApiError):
 def translate_transient_errors() -> Iterator[None]:
     try:
         yield
-    except (OSError, exc.TimeoutError, asyncpg.InternalClientError) as error:
+    except (OSError, exc.TimeoutError) as error:
         raise DatabaseUnavailableError from error
     except exc.DBAPIError as error:
         sqlstate = getattr(error.orig, "sqlstate", None) or ""
@@ -71,7 +71,7 @@ class Database:
                 command_timeout=QUERY_TIMEOUT_SECONDS,
                 server_settings={"application_name": "gavelpaw"},
             )
-        except DRIVER_ERRORS as error:
+        except CONNECT_ERRORS as error:
             raise DatabaseUnavailableError from error
 
     async def close(self) -> None:

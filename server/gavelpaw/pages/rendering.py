@@ -2,7 +2,7 @@ from collections.abc import Mapping
 from typing import Any
 
 from fastapi.responses import HTMLResponse, Response
-from jinja2 import Environment, PackageLoader, StrictUndefined
+from jinja2 import ChoiceLoader, Environment, PackageLoader, StrictUndefined
 from starlette.staticfiles import StaticFiles
 from starlette.types import Scope
 
@@ -18,7 +18,10 @@ SECURITY_HEADERS = {
 }
 
 templates = Environment(
-    loader=PackageLoader("gavelpaw.pages"),
+    # Pages inline the mascot SVGs from `static`.
+    loader=ChoiceLoader(
+        [PackageLoader("gavelpaw.pages", path) for path in ("templates", "static")]
+    ),
     autoescape=True,
     undefined=StrictUndefined,
     trim_blocks=True,

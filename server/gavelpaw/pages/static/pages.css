@@ -65,6 +65,7 @@ body {
     system-ui,
     sans-serif;
   text-align: center;
+  text-wrap: balance;
 }
 
 .brand,
@@ -119,21 +120,23 @@ h2 {
 }
 
 .scene::before {
-  left: 6%;
+  left: 5%;
 }
 
 .scene::after {
-  right: 6%;
+  right: 5%;
 }
 
 .scene svg {
   position: absolute;
   bottom: 4px;
-  left: 19%;
-  width: 62%;
+  left: 50%;
+  overflow: visible;
+  width: max(62%, 184px);
   height: 184px;
   border-radius: 120px 120px 0 0;
   background: var(--arch);
+  translate: -50%;
 }
 
 .content {

@@ -15,6 +15,7 @@
     <meta property="og:image:height" content="630" />
     <meta property="og:image:alt" content="Judge Miso, a ginger cat in a judge’s wig" />
     <meta name="twitter:card" content="summary_large_image" />
+    <link rel="icon" href="/static/mascots/idle.svg" />
     <link rel="stylesheet" href="/static/pages.css" />
   </head>
   <body>
