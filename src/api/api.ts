@@ -12,7 +12,7 @@ import {
 export const CACHE_TAGS = ['Profile', 'Energy', 'Board', 'Case', 'CaseList', 'LinkCode'] as const;
 
 /** The cached data that a change to any case can affect, apart from that case itself. */
-export const CASE_DEPENDENT_TAGS = ['CaseList', 'Board', 'Energy'] as const;
+export const CASE_DEPENDENT_TAGS = ['CaseList', 'Board'] as const;
 
 export function createCaseCacheUpdate(caseDetail: CaseDetail): UnknownAction {
   return generatedApi.util.upsertQueryEntries([
@@ -51,9 +51,9 @@ function createResultHandler<Result>(createCacheUpdate: (result: Result) => Unkn
 
 const caseMutation = {
   onQueryStarted: createResultHandler(createCaseCacheUpdate),
-  // A refusal usually means that the cached case is outdated.
+  // A refusal usually means that cached data is outdated.
   invalidatesTags: (_result: unknown, error: unknown) =>
-    error ? [...CASE_DEPENDENT_TAGS, 'Case' as const] : CASE_DEPENDENT_TAGS,
+    error ? CACHE_TAGS : ([...CASE_DEPENDENT_TAGS, 'Energy'] as const),
 };
 const profileMutation = { onQueryStarted: createResultHandler(createProfileCacheUpdate) };
 const energyMutation = { onQueryStarted: createResultHandler(createEnergyCacheUpdate) };
@@ -105,6 +105,7 @@ export const api = generatedApi
       getLinkCode: build.query<LinkCode, void>({
         query: () => ({ url: '/links/code', method: 'POST' }),
         providesTags: ['LinkCode'],
+        keepUnusedDataFor: 0,
       }),
     }),
   });

@@ -61,5 +61,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.screen,
     backgroundColor: colors.background,
+    // Fades the content that scrolls beneath the footer.
+    boxShadow: `0 -6px 8px ${colors.background}`,
   },
 }));

@@ -5,6 +5,8 @@ import { i18n } from './index';
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
+// Within 11 months, a month's name identifies its year.
+const MAX_AGE_WITHOUT_YEAR_MS = 330 * DAY_MS;
 
 /** The device's regional variant of the app's language, which decides day order and clock. */
 function getDateLocale(): string {
@@ -46,15 +48,14 @@ function formatCalendarDate(
   options: Intl.DateTimeFormatOptions,
 ): string {
   const date = new Date(timestamp);
-  const isCurrentYear = date.getFullYear() === new Date(now).getFullYear();
   return date.toLocaleDateString(getDateLocale(), {
     ...options,
-    month: isCurrentYear ? 'long' : 'short',
-    year: isCurrentYear ? undefined : 'numeric',
+    month: 'long',
+    year: now - date.getTime() > MAX_AGE_WITHOUT_YEAR_MS ? 'numeric' : undefined,
   });
 }
 
-/** "6 January", with the year when it is not the current one. */
+/** "6 January", with the year when it would be ambiguous. */
 export function formatDate(timestamp: string, now: number): string {
   return formatCalendarDate(timestamp, now, { day: 'numeric' });
 }
@@ -78,7 +79,7 @@ export function formatDayAndTime(timestamp: string, now: number): string {
   return i18n.t('time.dayAtTime', { day: formatDay(timestamp, now), time });
 }
 
-/** "May", with the year when it is not the current one. */
+/** "May", with the year when it would be ambiguous. */
 export function formatMonth(timestamp: string, now: number): string {
   return formatCalendarDate(timestamp, now, {});
 }

@@ -21,8 +21,10 @@ export function useUserEvents(onNotificationsPending: () => void): void {
   const isPollingRequired = useSocket<UserEvent>('/events', ({ type, caseId }) => {
     switch (type) {
       case 'connected':
-      case 'accountChanged':
         synchronizeAll();
+        break;
+      case 'accountChanged':
+        dispatch(api.util.invalidateTags(['Profile', 'Energy']));
         break;
       case 'caseChanged':
         dispatch(

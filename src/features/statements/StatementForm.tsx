@@ -9,6 +9,7 @@ import { TEXT_LIMITS } from '@/api/text';
 import type { BannerProps } from '@/components/Banner';
 import { FormField } from '@/components/FormField';
 import { Screen } from '@/components/Screen';
+import { Row } from '@/components/Stack';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
@@ -121,7 +122,9 @@ export function StatementForm<Values extends WrittenValues>({
           autoComplete="off"
         />
         <PrivateNoteField hint={t('note.hint', audience)} />
-        {secondaryActions}
+        <Row justify="center" style={{ flexWrap: 'wrap' }}>
+          {secondaryActions}
+        </Row>
       </Screen>
       <SupportDialog
         isVisible={isSupportVisible}

@@ -51,6 +51,18 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
     else navigation.navigate(type === 'trial' ? 'OnePhoneTrial' : 'FileComplaint');
   }
 
+  // In a compact layout, a case below the shortcuts would be off screen.
+  const isCaseListFirst = isCompact && Boolean(casesQuery.data?.items.length);
+  const caseList = (
+    <OpenCaseList
+      cases={casesQuery.data?.items}
+      error={casesQuery.error}
+      now={now}
+      onOpen={openCase}
+      onRetry={() => void refreshAll()}
+    />
+  );
+
   return (
     <Screen onRefresh={refreshAll}>
       <Row justify="space-between" style={{ paddingTop: spacing.xs }}>
@@ -78,6 +90,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           onPress={() => navigation.navigate('Energy')}
         />
       </StatusLayout>
+      {isCaseListFirst && caseList}
       <HeroCard
         mood={energyQuery.data?.balance === 0 ? 'sleeping' : 'idle'}
         title={t('fileComplaint')}
@@ -100,14 +113,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           onPress={() => navigation.navigate('RecordBoard')}
         />
       </Row>
+      {!isCaseListFirst && caseList}
       <DraftList drafts={drafts} onOpen={openDraft} />
-      <OpenCaseList
-        cases={casesQuery.data?.items}
-        error={casesQuery.error}
-        now={now}
-        onOpen={openCase}
-        onRetry={() => void refreshAll()}
-      />
     </Screen>
   );
 }

@@ -76,6 +76,7 @@ export function RespondScreen({ navigation, route }: ScreenProps<'Respond'>) {
       {!blocker && (
         <ConfirmButton
           label={t('reply.decline.button')}
+          isCompact
           mood="caring"
           title={t('reply.decline.title')}
           message={t('reply.decline.message', { name })}

@@ -73,7 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   flexible: { flex: 1 },
   partnerAvatar: {
-    marginLeft: -spacing.md,
+    marginLeft: -spacing.sm,
     borderWidth: sizes.borderEmphasis,
     borderColor: colors.surface,
     borderRadius: radius.full,
