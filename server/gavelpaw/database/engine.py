@@ -2,7 +2,8 @@ from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, contextmanager
 
 import asyncpg
-from sqlalchemy import exc
+from sqlalchemy import event, exc
+from sqlalchemy.engine import AdaptedConnection
 from sqlalchemy.ext.asyncio import (
     AsyncConnection,
     AsyncEngine,
@@ -39,6 +40,12 @@ def translate_transient_errors() -> Iterator[None]:
         if error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES):
             raise DatabaseUnavailableError from error
         raise
+
+
+def reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
+    """Make the pool replace a connection that the server has closed, without a round trip."""
+    if connection.driver_connection.is_closed():
+        raise exc.DisconnectionError
 
 
 class Database:
@@ -79,7 +86,7 @@ class Database:
         await self.transaction_engine.dispose()
 
     def _create_engine(self, isolation_level: str) -> AsyncEngine:
-        return create_async_engine(
+        engine = create_async_engine(
             "postgresql+asyncpg://",
             async_creator=self.open_driver_connection,
             isolation_level=isolation_level,
@@ -88,3 +95,5 @@ class Database:
             pool_timeout=QUERY_TIMEOUT_SECONDS,
             hide_parameters=True,
         )
+        event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+        return engine
