@@ -1,0 +1,102 @@
+import type { FakeSettingValues } from '../../dev/fakes/FakeSettings';
+import { createAccount } from '../fixtures/factories';
+import type { Phone } from '../fixtures/Phone';
+import { createQueryScenes } from './arrangements';
+import type { Arrange, SceneGroup } from './types';
+
+interface EnergyState {
+  balance: number;
+  watchedAdCount?: number;
+  fakes?: Partial<FakeSettingValues>;
+}
+
+async function openEnergy(phone: Phone, { balance, watchedAdCount = 2, fakes }: EnergyState) {
+  const account = await createAccount();
+  await account.claimAdRewards(watchedAdCount);
+  await account.setBalance(balance);
+  await phone.launch(account, { fakes });
+  await phone.home.openEnergy();
+}
+
+function tapOffer(offer: string, expectedText: string, fakes?: EnergyState['fakes']): Arrange {
+  return async (phone) => {
+    await openEnergy(phone, { balance: 0, fakes });
+    await phone.tap(offer);
+    await phone.expectText(expectedText);
+  };
+}
+
+function tapOfferWithoutServer(offer: string, expectedText: string): Arrange {
+  return async (phone, content) => {
+    await phone.network.refuse('POST /energy/*');
+    await tapOffer(offer, expectedText)(phone, content);
+  };
+}
+
+export const energyScenes: SceneGroup = {
+  id: 'energy',
+  title: 'Energy',
+  scenes: [
+    { id: 'empty', description: 'Empty', arrange: (phone) => openEnergy(phone, { balance: 0 }) },
+    {
+      id: 'no-ads-left',
+      description: 'Rested, with no ads left today',
+      arrange: (phone) => openEnergy(phone, { balance: 3, watchedAdCount: 5 }),
+    },
+    {
+      id: 'full',
+      description: 'At the limit of 20',
+      arrange: (phone) => openEnergy(phone, { balance: 20 }),
+    },
+    {
+      id: 'unavailable',
+      description: 'A build without ads or billing',
+      arrange: (phone) =>
+        openEnergy(phone, {
+          balance: 2,
+          fakes: { isAdProviderAvailable: false, isBillingAvailable: false },
+        }),
+    },
+    { id: 'ad-credited', description: 'Ad watched', arrange: tapOffer('Watch ad', '+1 energy') },
+    {
+      id: 'ad-dismissed',
+      description: 'Ad closed early',
+      arrange: tapOffer('Watch ad', 'The ad closed early', { adOutcome: 'dismissed' }),
+    },
+    {
+      id: 'ad-failed',
+      description: 'Ad failed',
+      arrange: tapOffer('Watch ad', 'The ad wouldn’t play', { adOutcome: 'error' }),
+    },
+    {
+      id: 'ad-pending',
+      description: 'Ad watched, server unreachable',
+      arrange: tapOfferWithoutServer('Watch ad', 'Your +1 is saved'),
+    },
+    {
+      id: 'coffee-credited',
+      description: 'Coffee bought',
+      arrange: tapOffer('Buy coffee', '+5 energy'),
+    },
+    {
+      id: 'coffee-cancelled',
+      description: 'Purchase cancelled',
+      arrange: tapOffer('Buy coffee', 'Purchase cancelled', { purchaseOutcome: 'cancelled' }),
+    },
+    {
+      id: 'coffee-failed',
+      description: 'Purchase failed',
+      arrange: tapOffer('Buy coffee', 'The store couldn’t finish', { purchaseOutcome: 'error' }),
+    },
+    {
+      id: 'coffee-pending',
+      description: 'Coffee paid for, server unreachable',
+      arrange: tapOfferWithoutServer('Buy coffee', 'paid for and saved'),
+    },
+    ...createQueryScenes('GET /energy', async (phone) => {
+      await phone.launch(await createAccount());
+      await phone.tap('Energy');
+      await phone.getHeading('Energy').waitFor();
+    }),
+  ],
+};
