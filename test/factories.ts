@@ -71,7 +71,7 @@ export async function replyToCase(respondent: TestUser, caseId: string, fields =
   await respondent.client.post(`/cases/${caseId}/reply`, { statement: REPLY_TEXT, ...fields });
 }
 
-export function waitForCaseStatus(user: TestUser, caseId: string, status: CaseDetail['status']) {
+function waitForCaseStatus(user: TestUser, caseId: string, status: CaseDetail['status']) {
   return waitFor(async (): Promise<CaseDetail> => {
     const { data } = await user.client.get(`/cases/${caseId}`);
     expect(data.status).toBe(status);

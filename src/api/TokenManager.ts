@@ -27,6 +27,7 @@ export class TokenManager {
   private tokens: StoredTokens | null | undefined;
   private rejectedAccessToken: string | undefined;
   private pendingRefresh: Promise<string> | undefined;
+  private isReplacementPending = false;
 
   constructor(
     private readonly httpClient: AxiosInstance,
@@ -37,6 +38,19 @@ export class TokenManager {
   async save({ accessToken, refreshToken }: TokenPair): Promise<void> {
     this.tokens = { accessToken, refreshToken, receivedAt: Date.now() };
     await this.secureStorage.set(STORAGE_KEY, JSON.stringify(this.tokens));
+  }
+
+  /**
+   * Saves the pair that `request` resolves. A password change revokes the stored pair before its
+   * response arrives, so until then a refused refresh does not end the session.
+   */
+  async replace(request: Promise<TokenPair>): Promise<void> {
+    this.isReplacementPending = true;
+    try {
+      await this.save(await request);
+    } finally {
+      this.isReplacementPending = false;
+    }
   }
 
   async clear(): Promise<void> {
@@ -94,7 +108,7 @@ export class TokenManager {
     try {
       return (await this.httpClient.post<TokenPair>('/auth/refresh', { refreshToken })).data;
     } catch (error) {
-      if (getErrorCode(error) === 'unauthorized') return null;
+      if (getErrorCode(error) === 'unauthorized' && !this.isReplacementPending) return null;
       throw error;
     }
   }

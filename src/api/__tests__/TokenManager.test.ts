@@ -80,6 +80,15 @@ it('keeps tokens that were saved while a refused refresh was in flight', async (
   expect(await manager.getAccessToken()).toBe('access-3');
 });
 
+it('keeps the session when a refresh is refused during a password change', async () => {
+  const { manager, post, onSessionEnded } = await createManagerWithRejectedToken();
+  post.mockRejectedValue(REFUSAL);
+
+  await manager.replace(manager.getAccessToken().catch(() => createTokenPair(3)));
+
+  expect(onSessionEnded).not.toHaveBeenCalled();
+});
+
 it('does not restore a session that was cleared during a refresh', async () => {
   const { manager, post } = await createManagerWithRejectedToken();
   post.mockImplementation(async () => {

@@ -1,17 +1,24 @@
 import { api } from '@/api/api';
-import type { TokenPair } from '@/api/generated';
+import type { PasswordChange, TokenPair } from '@/api/generated';
 import { PROFILE_KEY } from '@/features/account/useProfile';
 import { removeAllDrafts } from '@/features/drafts/drafts';
 import { ScopedStorage } from '@/services/ScopedStorage';
 import type { AppThunk } from '@/store/createStore';
 import { sessionStarted, signedOut } from '@/store/sessionSlice';
 
-/** Also replaces the tokens of the current session, after a password change. */
 export function startSession(tokenPair: TokenPair): AppThunk {
   return async (dispatch, _getState, { tokenManager }) => {
     await tokenManager.save(tokenPair);
     dispatch(sessionStarted(tokenPair.userId));
   };
+}
+
+/** Ends the account's other sessions, and continues this one with new tokens. */
+export function changePassword(passwords: PasswordChange): AppThunk {
+  return (dispatch, _getState, { tokenManager }) =>
+    tokenManager.replace(
+      dispatch(api.endpoints.changePassword.initiate(passwords, { track: false })).unwrap(),
+    );
 }
 
 /** Removes the account's tokens, drafts and profile from this device. */

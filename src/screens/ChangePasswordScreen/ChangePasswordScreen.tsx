@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { api } from '@/api/api';
-import { TEXT_LIMITS } from '@/api/text';
 import { FormField } from '@/components/FormField';
 import { FormScreen } from '@/components/FormScreen';
 import { MascotPrompt } from '@/components/MascotPrompt';
 import { showToast } from '@/components/showToast';
+import { NewPasswordField } from '@/features/auth/NewPasswordField';
 import { existingPasswordSchema, newPasswordSchema } from '@/features/auth/schemas';
-import { startSession } from '@/features/auth/session';
+import { changePassword } from '@/features/auth/session';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import type { ScreenProps } from '@/navigation/RootStack';
 import { useAppDispatch } from '@/store/hooks';
@@ -21,12 +20,11 @@ const schema = z.object({
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const { t } = useTranslation('settings');
   const dispatch = useAppDispatch();
-  const [changePassword] = api.useChangePasswordMutation();
   const { form, submission } = useSubmitForm({
     schema,
     defaultValues: { currentPassword: '', newPassword: '' },
     onSubmit: async (values) => {
-      await dispatch(startSession(await changePassword(values).unwrap()));
+      await dispatch(changePassword(values));
       showToast('success', t('password.done'));
       if (navigation.isFocused()) navigation.goBack();
     },
@@ -48,15 +46,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         autoFocus
         autoComplete="current-password"
       />
-      <FormField
-        name="newPassword"
-        label={t('password.new')}
-        hint={t('password.hint', { min: TEXT_LIMITS.password.min })}
-        isPassword
-        autoComplete="new-password"
-        enterKeyHint="done"
-        onSubmitEditing={submission.run}
-      />
+      <NewPasswordField name="newPassword" label={t('password.new')} onSubmit={submission.run} />
     </FormScreen>
   );
 }
