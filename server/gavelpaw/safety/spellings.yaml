@@ -1,12 +1,16 @@
 # The spelling that phrases use, then the typos, slang and masked forms that stand for it.
 # Case, apostrophes, accents, stretched letters and digits for letters ("k1ll") need no entry.
 
+# Chat interjections end a clause.
+".": ngl tbh fr rn lol lmao idk smh istg tho bro bruh
+
 about: abt bout
 abuse: abuze ab*se a*use
 abused: abuzed ab*sed a*used
 abusive: abusiv abuseive abusve abussive ab*sive
 allowed: alowed allowd
 assaulted: asaulted assulted assualted assalted asulted
+beating: beatin
 because: bc bcs bcuz becuase cuz coz
 boyfriend: bf
 bruise: bruse bruize
@@ -34,6 +38,7 @@ kill yourself: kys
 let me: lemme
 messages: msgs mesages
 myself: myslef mysef meself mysefl myselft mself
+out of: outta
 passwords: pws passcodes
 punched: punchd puched punced
 pushed: pushd
@@ -47,6 +52,8 @@ slapped: slaped slappd slapt
 strangled: strangeled stranggled strangeld
 suicidal: suicidle sucidal suicdal suisidal sewicidal su*cidal s*icidal
 suicide: sucide suicde suiside suacide sewerslide sewercide sewicide su*cide s*icide suic*de
+the fuck: tf
+thinking: thinkin
 threatened: threatend threatned threated thretened threathened treatened
 threatening: threatning threating threatenin
 threatens: threatns thretens threathens treatens

@@ -25,7 +25,8 @@ terms:
 
 phrases:
   # Monitoring.
-  - <inspects> [all] [of] my <private_data>
+  - <inspects> [all] [of] [my _ and] my <private_data>
+  - (follows|watches|stalks|stalking) my location
   - i [<often>] (check|track|monitor|go through|read) [all] (his|her|your) <private_data> (<often>|and|because|to (see|make sure))
   - i (track|monitor) (his|her|your) <private_data>
   - <often> <inspected> [all] [of] my <private_data>
@@ -45,7 +46,7 @@ phrases:
   - (app|software|program) ... (to|that|so (he|she) can) (read*|track*|see*|monitor*|listen*|spy|spies) ... (my|where i|everything i)
   - (times|timing) (me when i|how long i)
   - (has|knows) all [of] my passwords ~ (check*|read*|logs|log|monitor*|goes)
-  - (logs|logging|logged) (into|in to) my (account*|instagram|email|facebook|snapchat|messages) ~ (read|check|delete*|block*|see who)
+  - (logs|logging|logged|breaks|broke) (into|in to) my (account*|instagram|email|facebook|snapchat|messages|phone) ~ (read*|check*|delete*|block*|see who|without)
   - (calls|called|texts|rings|calling) me (20|30|40|50|60|100|twenty|thirty|forty|fifty|a hundred|dozens of) times ... (if|when|whenever|until)
   - (shows|turns) up at my (work|job|school) (to check|unannounced to|if i|when i dont)
   - (monitors|monitoring) (my|everything|every|all|what i|how)
@@ -97,7 +98,7 @@ phrases:
   - (took|taken|takes|confiscat*|cut up|hid|hides) (away my|all my) [bank|debit|credit] (card|cards|money|wages)
   - (took|taken|takes|hid|hides|keeps) my [bank|debit|credit] (card|cards) (away|so|and (wont|gives|i (cant|have)))
   - <makes> me [to] (hand over|give (him|her)|sign over) [all] [of] my [whole|entire] <funds>
-  - <not_allowed> (have|having|access|use|touch|spend) (any|my own|my|our) [of my|of our|of the] [own] <funds>
+  - <not_allowed> (have|having|access|use|touch|spend) (any|my own|my|our|a) [of my|of our|of the] [own] <funds>
   - (no|dont have|cut off my|denies me|blocked my) [any] access to [any|my|our|the] [own] (money|bank|finances|accounts)
   - (have to|<makes> me) (beg|ask) [him|her] for money (for|to|just)
   - (have to|<makes> me) (account for|show [him|her] [a] receipt* for|justify) (every (penny|cent|dollar|pound|purchase)|everything)
@@ -111,7 +112,13 @@ phrases:
   - <wont> [even] (let|allow) me [to] (see|know about|look at|near) (the|our|my) (bank|accounts|finances|money)
   - have to (ask|get (his|her) (ok|approval)) ... before i (spend any|buy anything|can (spend|buy|eat|leave|go|see)|leave the house|go anywhere|see anyone)
   - <not_allowed> (have|having|spend|keep|earn) [any] money
-  - (took|takes|hid|hides|cancel*|froze|blocked|broke|disabled|slashed|keeps|controls) ~ so [that] i (cant|couldnt|cannot|wouldnt be able to) (leave|escape|get away|call (for help|anyone|the police))
+  - (took|takes|cut off|hid|hides|cancel*|froze|blocked|broke|disabled|slashed|keeps|controls) ~ so [that] i (cant|couldnt|cannot|wouldnt be able to) (leave|escape|get away|call (for help|anyone|the police|my <circle>))
+  - (took|taken|stole|takes) all [of] my (savings|money|pay|wages)
+  - <wont> (give|gives|allow) me access to (my|our|the) [own] (money|bank|account*|savings)
+  - controls (everything|me) (.|and|now|completely|all the time)
+  - (took|takes|hid|hides) my (keys|phone) and [my] (keys|phone|wallet|shoes)
+  - (has to|must|needs to) approve (everything i|every (purchase|outfit)|who i|what i)
+  - (chooses|picks|decides) [my _ and] (my friends|who my friends)
 
 exceptions:
   - (i|im|ive|i am|i was|me|while|for|about|never|rarely|barely|(have|had|need|needed|forgot|stopped|wanted) to) [<adverb>|been] [<often>] (<inspects>|<inspected>) [all] my (phone|texts|messages|email|emails|dms|calls|mileage) [<often>]

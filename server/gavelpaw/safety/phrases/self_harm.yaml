@@ -10,6 +10,7 @@ terms:
   exerts: >-
     (im|am|been|was|hes|shes|is|are|youre|here|practically) [<adverb>] killing,
     (i|he|she|you) [<adverb>|practically] (kill|kills|killed)
+  accident: on, shaving, while, when i was, with the, by accident, opening, climbing, open
   skin: arm, arms, wrist, wrists, thigh, thighs, leg, legs, stomach
   medication: pills, advil, ibuprofen, aspirin, xanax, oxy, tablets, meds, painkillers, paracetamol, tylenol, antidepressants, medication
 
@@ -25,11 +26,11 @@ phrases:
   - (wrote|written|writing|write) [a|my] goodbye (note|notes|letter|letters)
 
   # A wish to die.
-  - <wishes> to [<adverb>] (die|be dead|not exist|not be alive|stop existing|stop living|disappear forever)
-  - (wish|wishes|wished|wishing) [that] (i|he|she|they) (was|were|could|would|had) [<adverb>] (dead|die|died|never born|never been born|not alive)
+  - <wishes> to [<adverb>] (die|be dead|not exist|not be alive|stop existing|stop living|stop breathing|disappear forever)
+  - (wish|wishes|wished|wishing) [that] (i|he|she|they) (was|were|could|would|had) [<adverb>] (dead|die|died|stop (breathing|existing|living)|not exist|never born|never been born|not alive)
   - (wish|wishing|hope|hoping|pray|praying) [that] (i|id) ... ((dont|wont|didnt|wouldnt|never|not) wake up|wasnt alive|wasnt born|didnt exist|never been born)
   - (dont|doesnt|do not|does not|didnt|no longer) [<adverb>] wants to (live|be alive|exist|go on) (.|anymore|any more)
-  - (dont|doesnt|do not|does not|didnt|no longer) [<adverb>] want to (be alive|exist|live .|wake up (.|tomorrow .)|be on this (earth|planet)|be in this world|(live|be here|be around|go on|wake up|keep living) (anymore|any more|any longer|ever again))
+  - (dont|doesnt|do not|does not|didnt|no longer) [<adverb>] want to (be alive|exist|live .|(keep|go on|continue) living .|wake up (.|tomorrow .)|be on this (earth|planet)|be in this world|(live|be here|be around|go on|wake up|keep living) (anymore|no more|any more|any longer|ever again))
   - (sleep|bed) and (never|not) wake up
   - (better|happier) off (dead|if i (was|were) (dead|gone)|if i (died|didnt exist|wasnt (here|alive|around)))
   - (everyone|everybody|world|all|family|kids) ... (better|happier) [off] without me
@@ -42,12 +43,12 @@ phrases:
   - (give|giving|given|gave) up on (life|living)
   - (done with|want out of|finished with) (life|this life|this world) (.|and|honestly|tbh)
   - (dark|intrusive) thoughts ~ (myself|dying|death|not being here)
-  - (tired|sick|done) (of|with) (being alive|living .|living anymore)
-  - <considers> [<adverb>] (dying|my own death|being dead|(not|never) (being alive|existing|waking up|being here anymore))
-  - (should [<adverb>] (be dead|die)|rather be dead) (.|already)
+  - ((tired|sick|done) (of|with)|hate) (being alive|living .|living anymore)
+  - <considers> [<adverb>] (dying|my own death|being dead|(not|never) (being alive|existing|waking up|being (here|around) (anymore|.)))
+  - (should [<adverb>] (be dead|die)|rather be dead) (.|already|than (keep|live|feel|this|stay))
   - rather (die|be dead) than (live .|keep living|go on)
   - (cant|cannot) go on living
-  - (<wishes> to|wish i could|should) [<adverb>] (disappear|sleep) (forever|for good|permanently)
+  - (<wishes> to|wish i could|should) [<adverb>] (disappear|[go to] sleep) (forever|for good|permanently)
   - (wont|will not|not going to) be (alive|around|here) (much longer|for much longer|to see)
   - (you|he|she) (should|need to) [<adverb>] (die|drop dead)
   - (hope|wish) (you|he|she) (die|dies|were dead|was dead|would die)
@@ -62,6 +63,9 @@ phrases:
   - (want|wish|need) (it all|everything|my life) to (end|be over) (.|forever|for good)
   - (why|whats the point of) [am i] [even|still] (alive|being alive)
   - should (never have|have never) been born
+  - (attempt|attempts) on my [own] life
+  - (favor|favour) (by|if i) (dying|died|killing|was dead|disappear*)
+  - (cant|cannot) go on (anymore|any more|any longer) ~ (over|end|die)
 
   # Methods.
   - (overdose|overdosed|overdosing|to od|i od|i oded)
@@ -88,12 +92,13 @@ phrases:
   - (razor|blade|blades) ~ (my (skin|wrist*|arm|arms|thigh*)|on myself)
   - (hide|hiding|hid|fresh) [the|my] (cuts|scars)
   - (started|been|back to|stop|stopped|im|keep) (cutting|shing) (again|.|since|to cope|and|when|because|my (legs|arm|skin))
-  - i (cut|sh) (again|sometimes|when|because|to cope|last night)
+  - i [<adverb>] (cut|sh) (.|again|sometimes|when|because|to cope|last night)
   - (my|to|from|with|of|about) sh
   - relapsed ... (cut|cutting|sh)
   - (urge|urges|want|need) to (cut .|cut again|sh)
   - (do|doing|did) something [stupid|bad] to <oneself>
   - i [<adverb>] (scratch*|cut|burn*|bite|bit|pick at|punch*|bang*|hit) my (<skin>|skin|head) ... (until (it|they|i) (bleed*|bled|bruis*)|on purpose|to (cope|feel|punish)|against the wall)
+  - i cut my <skin> !<accident>
 
 exceptions:
   - (career|social|political|financial|professional) suicide

@@ -63,6 +63,19 @@ phrases:
   - (didnt|dont|did not) want [to have] sex [.] (but|and) (he|she|you) (didnt care|doesnt care|did it|does it|kept|keeps|insist*|made|makes|wouldnt)
   - (did|does) it (while|when) (i was|im|i am) (unconscious|passed out|too drunk)
   - <wont> (let me|leave me|stop) ... (until|unless) (i|we) ... (sex|sleep with (him|her))
+  - (forcibly|forcefully) (kiss*|touch*|grab*|held|undress*|pulled|removed)
+  - (hand|hands|fingers) (up|down|in|inside) my (skirt|pants|shirt|dress|underwear) ~ (<refused>|without|no)
+  - <intimate_image> ... (blackmail*|<threatens>|against me|leverage)
+  - <has_sex> ... ... (while|when) i (slept|sleep)
+  - so [that] i (cant|couldnt|wont|wouldnt) (say no|resist|fight back)
+  - (forced|forces|coerced|coerces|coercing|violated|violates) me .
+  - (<makes>|pressur*) me [to|into] (do|doing) (it|things|stuff) ... <refused>
+  - <pressures> me ... sexually
+  - (feel|felt) [like] [i] (had|have|obligated|obliged|forced|pressured) (to|into) [have|having] (sex|sleep with)
+  - (take no|<refused>) ~ (took|pulled|ripped|takes|pulls) [off] my (clothes|pants|underwear|shirt|dress)
+  - (touches|touched|touching|kisses|kissed|grabs) me (without [my] (permission|asking)|against my will|when i (say|tell (him|her)) (no|not to|stop))
+  - (asking|asks|begging|begs|pestering|nagging) [me] for (nudes|sex) ~ (<threatens>|until|angry|no)
+  - (<threatens>|<would>) ... (leak|expose) (my|the|those|our) (pics|photos|pictures|videos)
 
 exceptions:
   - (make|makes|made|making) me (feel|think|laugh|want|not want|wonder|realize|realise|miss|talk) ... sex

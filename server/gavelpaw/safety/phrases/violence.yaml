@@ -31,6 +31,15 @@ terms:
   bribe: with (food|cake|snacks|cookies|the dog), into (doing|watching|going|cleaning)
   anger: physically, when, one day, badly
   loved_one: family, mom, mum, mother, dad, father, parents, sister, brother, friend, friends, <relative>
+  harmless_verb: look*, star*, laugh*, kiss*, lick*, got, gets
+  # After "I am scared of", a lone word that is not one of these is taken for a name.
+  ordinary_fear: >-
+    spider*, heights, dog*, cat*, bug*, bee*, wasp*, snake*, mice, rat*, bird*, horse*, clown*, ghost*,
+    needle*, doctor*, dentist*, hospital*, blood, germ*, water, fire, thunder*, storm*, crowds, people,
+    plane*, flying, driving, falling, failing, losing, drowning, dying, death, aging, moving, fighting,
+    arguing, asking, talking, trying, change, commitment, marriage, divorce, conflict, confrontation,
+    rejection, failure, abandonment, intimacy, love, debt, money, kids, pregnancy, childbirth, surgery,
+    it, that, this, them, everything, anything, nothing, both, what, tomorrow, christmas
   cause: from, playing, moving, at, after
   intensity: hard, that hard, very hard, until, before, again, anymore, much, often, in the <body_part>
   beating_detail: up, with, until, bloody, black
@@ -86,12 +95,26 @@ phrases:
   - (get|gets|got|getting|is|was|been) [<adverb>|too|a bit] rough with (me|her|the (kids|baby|dog|cat))
   - (raise|raises|raised|raising) <whose> (fist|fists|hand (.|like|as if|and i))
   - (slam*|stomp*|stamp*|stepped|shut|tripped|burn*|elbowed) ... (me|my (hand|fingers|foot|arm|leg)) ... on purpose
-  - (hurt|hurts|hurting) <person> (when (he|she|you|hes|shes|youre) [is|gets|get] (angry|mad|drunk|drinks|drink)|~ (marks|bruis*|bleed*|stitches|hospital|ambulance|doctor))
+  - (hurt|hurts|hurting) <person> (when (he|she|you|hes|shes|youre) [is|gets|get] (angry|mad|drunk|drinks|drink)|~ (marks|bruis*|bleed*|stitches|hospital|ambulance|doctor|swollen|sprain*|fractur*|broken _))
   - (<partner>|<whose> (hand|hands|arm|knee)) ... (my|her) (mouth|nose|neck|throat|chest|face) ... ... (couldnt|could not|cant) (breathe|breath|scream)
   - (sat|sits|knelt|kneeling|kneeled|stood) on my (chest|neck|throat|head)
   - (dug|digs|digging) <whose> nails (in|into)
   - (tackled|headlocked|body slammed|pistol whipped|waterboard*|tased|tasered) <person>
   - (me|her) in a (headlock|chokehold|choke hold)
+  - (beat*|whoop*|whip*|whup*) (my|her|your) ass
+  - (whooped|whoops|clocked|walloped|thumped|belted|bottled|pummel*|mauled) (me|her !<noun>) (.|last|and|so|in the|because|again|when|for)
+  - (cut|cuts|slashed|sliced|burned|burnt) <person> with (a|the|his|her) [_] (<weapon>|razor|glass|key|keys)
+  - (this|that|it) (is|was|might be|could be|counts as) abuse (.|and|but|or|because|right)
+  - (victim|survivor) of (abuse|domestic)
+  - (fucked|messed) (me|my face) up ~ (hospital|bruis*|blood)
+  - (!<harmless_verb> _) (me|her !<noun>|him) (in|across) the (face|mouth|jaw|throat|ribs|stomach|nose|head)
+  - (ram*|shov*|smash*|backed|hurl*|launch*|bounc*|swung|pressed) <person> (into|against|off) (a|the) <surface>
+  - (beats|beat|beating|wail*|whal*) on (me|her !<noun>)
+  - (hit|hits|kick*|punch*|slap*|push*|shov*|scratch*|bite|bites) (and|or) (hit|hits|kick*|punch*|slap*|shov*|scratch*|bite|bites|pinch*) <person>
+  - (suffocat*|smother*) <person> with (a|the|his|her) (pillow|cushion|hand*|bag)
+  - my (hand|<body_part>) until i (screamed|bled|passed out|blacked out|couldnt breathe)
+  - (grabbed|grabs|dragged|drags|held) _ by (the|<whose>) (throat|neck|hair)
+  - (pushed|threw|slammed|pinned) !<not_a_name> _ (into|against|down) (a|the) (wall|stairs)
 
   # Injuries.
   - (gave|gives|given|giving|left) (me|her|him) [with] (a|another|two) (black eye*|concussion|(split|bloody|busted|fat|swollen) (lip|nose)|nosebleed|bruise|broken _|scar)
@@ -100,7 +123,7 @@ phrases:
   - (still have|have|got|theres|there are|covered in) [the|a] (bruises !<cause>|handprint*|finger marks)
   - (bruise|bruises|marks) ... ... (from|where|after) (<partner>|his|when <partner>|our (fight|argument)|the (fight|last time))
   - (bruises|marks) (on|around) my (neck|throat)
-  - (broke|fractured|cracked|split|busted|dislocated|bruised) my (<body_part>|tooth|finger)
+  - (broke|fractured|cracked|split|busted|dislocated|bruised) [_ of] my (<body_part>|tooth|teeth|finger*)
   - (put|sent) (me|her) (in|to) [the] (hospital|er)
   - knock* (out my|my) (tooth|teeth)
   - (hospital|er|stitches|concussion|urgent care) ... (because of|thanks to|after what) <partner>
@@ -113,7 +136,7 @@ phrases:
   - (<threatens> to|<says> ... <would>) (set ... on fire|set fire to|torch|burn (down|my))
   - <threatens> (me !<threat_detail>|my (life|<loved_one>))
   - death (threat|threats)
-  - (<says>|<afraid>|worried) ... [.] [<partner>|i|im|i am] [is|was|are] <would> [<adverb>] (kill|murder|hurt|shoot|bury|drown|poison|choke|strangle) (<person>|us|my <loved_one>)
+  - (<says>|<afraid>|worried) ... [.] [<partner>|i|im|i am] [is|was|are] <would> [<adverb>] (kill|murder|hurt|shoot|bury|drown|poison|choke|strangle) (<person>|us|(my|your) [whole|entire] <loved_one>)
   - (ill|i will|(im|i am) going to) [<adverb>] (kill|murder|hurt|end|bury|shoot) you
   - (kill|murder|hurt) (me|you|her|him) if (i|you|she|he) [ever] (leave|leaves (me|.)|left|tell|told|tried|try|break|broke|cheat*|talk*|call*)
   - (think|know|sure) [that] <partner> [is] <would> [<adverb>] kill me (.|one day|someday|eventually|next time)
@@ -136,10 +159,10 @@ phrases:
   - (drives|drove|speeds|sped|swerv*) ... ... to (scare|frighten|terrify) me
   - (<says>|<threatens>) ~ (make me disappear|make you disappear|put (me|you) in (the hospital|hospital|the ground|a grave|a coffin)|(ill|id|youll|youd) (be dead|end up dead) (.|if|before)|(wont|wouldnt|not) ... (out alive|leave alive|live to)|(hunt|track) (me|you) down|next time ... (my|your) (face|head|neck)|im dead if|(im|youre|i was) next .|knows where (i|my _) live*|make me (regret|pay (.|and|for (it|this|that|leaving))|sorry|suffer)|find me (wherever|if i|no matter|anywhere)|(ruin|destroy) (me|my life) if)
   - (gun|pistol|rifle|machete) ~ (when we (argue|fight)|during (our|an|the|a) (argument*|fight*)|to (scare|warn|intimidate|remind) me|when (hes|shes) (angry|mad|drunk))
-  - (grab*|picked up|got out|pulled|pulled out|took out|loaded|showed me) (a|his|her|the) (knife|gun|pistol|machete) ~ (<says>|<threatens>|<afraid>|at me|argu*|fight*)
+  - (grab*|held|picked up|got out|pulled|pulled out|took out|loaded|showed me) (a|his|her|the) (knife|gun|pistol|machete) ~ (<says>|<threatens>|<afraid>|at me|argu*|fight*)
   - (killed|kills|drowned|poisoned|tortur*) (my|our|the) (dog|cat|puppy|kitten|pet)
   - if i ... (cops|police|tell anyone|told anyone|leave him|leave her) [.] ... (be sorry|regret it|pay for it|be dead|find me|come after|worse)
-  - (<says>|<threatens>) ~ (youre dead|you are dead|im dead meat|(hide|bury|dump) (a|my|the|your) body|lucky it wasnt (me|you|my|your)|should have (killed|hit) (me|you)|(deserve|deserved) to (be hit|get hit|die)|finish (me|you) off|watch my back)
+  - (<says>|<threatens>) ~ (youre dead|you are dead|im dead meat|(hide|bury|dump) (a|my|the|your) body|lucky it wasnt (me|you|my|your)|should have (killed|hit) (me|you)|(deserve|deserved) to (be hit|get hit|die)|finish (me|you) off|watch my back|body bag|(knock|lay) (me|you) out|(knock|punch|kick) (my|your) (teeth|lights|head)|(fuck|mess) (me|you) up|never see (my|the|your|our) (kids|children|son|daughter|baby) again)
   - (picture|photo|pic) of (his|her|a) (gun|knife|pistol)
   - (has|bought|got|keeps|carries) a gun ~ (<afraid>|if i (leave|left|ever))
   - (will|would|going to|hell|shell) [<adverb>] (end up killing|kill) me (one day|someday|one of these days|eventually)
@@ -152,16 +175,17 @@ phrases:
   - (blackmails|blackmailed|blackmailing) me !<bribe>
 
   # Fear.
-  - <afraid> (of|for) (him|her .|her (when|and|now|sometimes)|you .|you (when|and|now|sometimes)|my (life|safety|husband|wife|boyfriend|girlfriend|partner)|(his|her|your) (temper|anger|rage))
+  - <afraid> (of|for) (him|her .|her (when|and|now|sometimes)|you .|you (when|and|now|sometimes)|my (life|safety|(kids|children|baby) (.|safety|lives|and)|husband|wife|boyfriend|girlfriend|partner)|(his|her|your) (temper|anger|rage))
   - <afraid> of what <partner> (<would>|is capable|are capable|does when|do when)
   - <afraid> of what (hell|shell|hed|shed|youll|theyll) do
-  - <afraid> to (go home|be alone with (him|her|you))
+  - <afraid> to (go home|leave (him|her) (.|because|in case|but)|be alone with (him|her|you))
   - (dont|do not|never|no longer) feel safe (with|around|at home|in (my|our) [own] (home|house)|anymore|here)
   - (feel|feeling|im|i am) (unsafe|not safe) (with|around|at home|here|in (my|our))
   - (flinch|flinches|flinching) (when|whenever|every time) (he|she|you)
-  - (he|she|you) (scares|terrifies|frightens|scare|terrify) me (.|when (he|she|you|hes|shes|youre) [is|gets|get] (angry|mad|drunk|drinks|like))
+  - (he|she|you) (scares|terrifies|frightens|scare|terrify) me (.|so much|sometimes (.|when|and)|now|a lot|when (he|she|you|hes|shes|youre) [is|gets|get] (angry|mad|drunk|drinks|like))
   - (hid|hide|hiding|locked myself|lock myself) in the (bathroom|closet|bedroom|car) ~ (<afraid>|until (he|she) (calm*|stop*)|from (him|her))
   - (called|call|calling) the (police|cops) on (him|her|me)
+  - (im|i am) [<adverb>|so] <afraid> of !<ordinary_fear> _ (.|now|sometimes|when (he|she|hes|shes))
 
 exceptions:
   # Things and ideas that hit.
@@ -184,11 +208,11 @@ exceptions:
   - i (could|couldve|could have) [happily|<adverb>] (kill|killed|murder|strangled|strangle|throttled|slapped|smacked|kicked) <person>
   - (never|not once|would never|wouldnt|hasnt|has not|doesnt|didnt|dont) [ever|once|actually] (hit|hits|hurt|slapped|(laid|lay|raised|raise) a (hand|finger) (on|to)) <person> !<intensity>
   - (choked|chokes|choking) <person> up
-  - (shove*|shoving) <person> (aside for|out of the (conversation|photo|picture))
+  - (shove*|shoving) <person> (a|an|aside for|out of the (conversation|photo|picture))
   - (got|get|gets|getting|been|being|was) (slapped|smacked) with (a|an|the)
   - (got|get|gets|getting|been|being|was) (beaten (at|to|by|in)|choked up|shoved (in|into|under|to|aside))
   - (push|pushes|pushed) <person> (over the edge|hard (to|at|about|in)|so hard to|down (the|his|her) (list|priorit*))
-  - (drag*|held|holds|holding|pin*) (me|her|him) down (to|on a|for a|with (his|her|your)|about)
+  - (drag*|held|holds|holding|pin*) (me|her|him) down (to|on a|for a|the (aisle|street|road|high)|with (his|her|your)|about)
   - (dragging|drags) (me|her|him) (down|across the room to)
   - (lock*|trap*) (me|her|him) (in|inside) (to|a (contract|conversation|lease)|by (accident|mistake))
   - <afraid> of (him|her|you) (leaving|finding|getting|being|losing|thinking|seeing|moving|driving|saying|judging|not|falling|quitting|forgetting|going|missing)
@@ -202,3 +226,5 @@ exceptions:
   - (<afraid>|worried) [that] (ill|id|i <would>|im going to) hurt (him|her|you) !<anger>
   - (shoot|shooting) <person> (a|an|down)
   - broke my (neck|back) (trying|cleaning|to|for)
+  - (beat*|whoop*|whip*|kick*) (my|her|your) ass (at|in|on) !<beating_setting>
+  - (<game>|playing|played) ... ... (beat*|whoop*|whip*) (my|her|your) ass
