@@ -10,6 +10,7 @@ export function AppToaster() {
     <Toaster
       position="top-center"
       visibleToasts={1}
+      duration={2500}
       icons={{
         success: <Icon name="checkmark-circle" color="onInverse" />,
         error: <Icon name="alert-circle" color="onInverse" />,

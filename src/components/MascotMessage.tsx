@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
-import type { Tone } from '@/theme';
+import { spacing, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
 import type { MascotMood } from './mascot/Mascot';
@@ -36,7 +36,7 @@ export function MascotMessage({
         {title}
       </AppText>
       {message !== undefined && (
-        <AppText color="textSecondary" isCentered>
+        <AppText color="textSecondary" isCentered style={{ paddingHorizontal: spacing.lg }}>
           {message}
         </AppText>
       )}

@@ -19,9 +19,8 @@ export function formatCountdown(timestamp: string, now: number): string {
   const minuteCount = Math.max(1, Math.floor((Date.parse(timestamp) - now) / MINUTE_MS));
   const hours = Math.floor(minuteCount / 60);
   const minutes = minuteCount % 60;
-  return hours > 0
-    ? i18n.t('time.hoursAndMinutes', { hours, minutes })
-    : i18n.t('time.minutes', { minutes });
+  if (hours === 0) return i18n.t('time.minutes', { minutes });
+  return i18n.t(minutes === 0 ? 'time.hours' : 'time.hoursAndMinutes', { hours, minutes });
 }
 
 /** "6 days left", or hours during the last day. */

@@ -5,6 +5,7 @@ const createTimestamp = (offsetMinutes) => new Date(NOW + offsetMinutes * 60_000
 
 it.each([
   [312, '5h 12m'],
+  [1440, '24h'],
   [59, '59m'],
   [-5, '1m'],
 ])('formats a countdown of %d minutes as %s', (offsetMinutes, expectedText) => {

@@ -42,7 +42,7 @@ export function EnergyScreen() {
         <MascotMessage mood={MOODS[level]} tone="energy" title={t(`heading.${level}`)}>
           <EnergyMeter balance={energy.balance} isLarge />
           <AppText variant="small" color="textSecondary" isCentered>
-            {t(energy.balance < DAILY_ENERGY ? 'refill' : 'refillUnneeded', { countdown })}
+            {t(`refill.${level}`, { countdown })}
           </AppText>
         </MascotMessage>
       </Card>

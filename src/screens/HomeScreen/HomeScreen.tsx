@@ -75,11 +75,12 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           onPress={() => navigation.navigate('Settings')}
         />
       </Row>
-      <OfflineBanner />
+      <OfflineBanner hasDraftHint />
       <NotificationsDeniedBanner />
       <StatusLayout gap="md" align="stretch">
         <CoupleCard
           profile={profile}
+          isError={profileQuery.isError}
           now={now}
           onPress={() => navigation.navigate(isUnlinked ? 'LinkPartner' : 'Settings')}
         />

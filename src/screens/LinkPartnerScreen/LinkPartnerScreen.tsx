@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Divider } from '@/components/Divider';
 import { MascotMessage } from '@/components/MascotMessage';
 import { OfflineBanner } from '@/components/OfflineBanner';
+import { QueryPlaceholder } from '@/components/QueryPlaceholder';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/showToast';
 import { Column, Row, Spacer } from '@/components/Stack';
@@ -18,10 +19,11 @@ import { OwnCodeCard } from './components/OwnCodeCard';
 
 export function LinkPartnerScreen({ navigation, route }: ScreenProps<'LinkPartner'>) {
   const { t } = useTranslation('couple');
-  const partnerName = useProfile()?.partner?.displayName;
-  const { data: serverProfile } = api.useGetProfileQuery();
+  const profile = useProfile();
+  const profileQuery = api.useGetProfileQuery();
+  const partnerName = profile?.partner?.displayName;
   const [wasUnlinked, setWasUnlinked] = useState(false);
-  if (serverProfile?.partner === null && !wasUnlinked) setWasUnlinked(true);
+  if (profileQuery.data?.partner === null && !wasUnlinked) setWasUnlinked(true);
 
   // Covers both ways to link: this user confirms a code, or the partner confirms this user's.
   useEffect(() => {
@@ -30,6 +32,13 @@ export function LinkPartnerScreen({ navigation, route }: ScreenProps<'LinkPartne
     navigation.popToTop();
   }, [wasUnlinked, partnerName, navigation, t]);
 
+  if (!profile) {
+    return (
+      <Screen title={t('title')}>
+        <QueryPlaceholder query={profileQuery} skeletonHeights={[380, 196]} />
+      </Screen>
+    );
+  }
   if (partnerName !== undefined && !wasUnlinked) {
     return (
       <Screen title={t('title')}>

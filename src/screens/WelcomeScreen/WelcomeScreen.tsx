@@ -22,6 +22,7 @@ const STEPS = [
 ] as const;
 
 const CONTENT_HEIGHT = 490;
+const BANNER_HEIGHT = 68;
 const MIN_SCENE_HEIGHT = 140;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
@@ -31,7 +32,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const isCompact = useIsCompactLayout();
   const { hasExpired, pendingLink } = useAppSelector((state) => state.session);
   const availableHeight = useWindowDimensions().height - insets.top - insets.bottom;
-  const sceneHeight = Math.max(MIN_SCENE_HEIGHT, availableHeight - CONTENT_HEIGHT);
+  const isInvited = pendingLink?.type === 'invite';
+  const contentHeight = CONTENT_HEIGHT + (hasExpired || isInvited ? BANNER_HEIGHT : 0);
+  const sceneHeight = Math.max(MIN_SCENE_HEIGHT, availableHeight - contentHeight);
 
   return (
     <ScreenFrame background="primaryTint">
@@ -42,9 +45,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             {t('welcome.title')}
           </AppText>
           {hasExpired && <Banner icon="key-outline" tone="energy" message={t('welcome.expired')} />}
-          {pendingLink?.type === 'invite' && (
-            <Banner icon="heart" tone="partner" message={t('welcome.invited')} />
-          )}
+          {isInvited && <Banner icon="heart" tone="partner" message={t('welcome.invited')} />}
           <Column gap={isCompact ? 'xs' : 'md'} style={styles.steps}>
             {STEPS.map(({ key, icon, tone }) => (
               <Row key={key} gap="md">

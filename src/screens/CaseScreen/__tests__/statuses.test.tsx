@@ -33,7 +33,7 @@ it('allows one reminder a day', async () => {
 it('shares a link without the title', async () => {
   const { device, id } = await openWaitingCase();
 
-  await press('Send a link instead');
+  await press('Send a link');
 
   const [{ message }] = device.shareSheet.sharedItems;
   expect(message).toContain(id);

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { api } from '@/api/api';
 import type { CaseDetail } from '@/api/generated';
+import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
@@ -25,14 +26,16 @@ export function FailedView({ caseDetail }: { caseDetail: CaseDetail }) {
 
   function getMessage(): string {
     if (expiresAt === null || Date.parse(expiresAt) <= now) return t('failed.erased');
-    const timeLeft = formatTimeLeft(expiresAt, now);
-    return viewerSide === 'A'
-      ? t('failed.owner', { timeLeft })
-      : t('failed.partner', { name: nameA });
+    return viewerSide === 'A' ? t('failed.owner') : t('failed.partner', { name: nameA });
   }
 
   const retryActions = (
     <>
+      {expiresAt && (
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {t('failed.deadline', { timeLeft: formatTimeLeft(expiresAt, now) })}
+        </AppText>
+      )}
       {energyBlocker ? <Banner {...energyBlocker} /> : <ErrorBanner error={retry.error} />}
       <Button
         label={t('failed.retry')}

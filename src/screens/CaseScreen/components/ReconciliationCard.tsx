@@ -49,6 +49,8 @@ export function ReconciliationCard({
     if (isCelebrating) void notificationAsync(NotificationFeedbackType.Success);
   }, [isCelebrating]);
 
+  // After unlinking there is nobody to try the joint action with.
+  if (!caseDetail.canReconcile && !viewer.isReady) return null;
   return (
     <Card gap="md" style={{ backgroundColor: colors.energyTint }}>
       <IconLabel icon="heart" label={t('reconcile.heading')} color="energy" />
@@ -57,7 +59,6 @@ export function ReconciliationCard({
         <Animated.View entering={isCelebrating ? FadeIn : undefined}>
           <MascotMessage
             mood="caring"
-            tone="viewer"
             title={t('reconcile.doneTitle')}
             message={t('reconcile.doneMessage')}
           />

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '@/api/api';
@@ -6,11 +7,19 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { showToast } from '@/components/showToast';
+import { Row } from '@/components/Stack';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { formatCountdown } from '@/i18n/time';
 import { useServices } from '@/services/ServicesContext';
 
-export function ReminderActions({ caseDetail, now }: { caseDetail: CaseDetail; now: number }) {
+interface ReminderActionsProps {
+  caseDetail: CaseDetail;
+  now: number;
+  /** Rendered beside the share button. */
+  children: ReactNode;
+}
+
+export function ReminderActions({ caseDetail, now, children }: ReminderActionsProps) {
   const { t } = useTranslation('cases');
   const { shareSheet } = useServices();
   const [remindPartner] = api.useRemindPartnerMutation();
@@ -45,12 +54,16 @@ export function ReminderActions({ caseDetail, now }: { caseDetail: CaseDetail; n
         isPending={reminder.isPending}
         onPress={reminder.run}
       />
-      <Button
-        label={t('reminder.share')}
-        icon="share-outline"
-        variant="text"
-        onPress={linkShare.run}
-      />
+      <Row justify="center" style={{ flexWrap: 'wrap' }}>
+        <Button
+          label={t('reminder.share')}
+          icon="share-outline"
+          variant="text"
+          onPress={linkShare.run}
+          isCompact
+        />
+        {children}
+      </Row>
     </>
   );
 }

@@ -50,7 +50,7 @@ export function VerdictView({ caseDetail, verdict }: { caseDetail: CaseDetail; v
           <ParticipantCard participant={participant} />
         </RevealSection>
       ))}
-      <RevealSection index={3} isRevealing={isRevealing}>
+      <RevealSection index={participants.length + 1} isRevealing={isRevealing}>
         <ReconciliationCard
           caseDetail={caseDetail}
           jointAction={verdict.jointAction}

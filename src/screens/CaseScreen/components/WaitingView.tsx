@@ -18,17 +18,17 @@ export function WaitingView({ caseDetail }: { caseDetail: CaseDetail }) {
   const timeLeft = expiresAt && formatTimeLeft(expiresAt, now);
 
   const actions = (
-    <>
-      <ReminderActions caseDetail={caseDetail} now={now} />
+    <ReminderActions caseDetail={caseDetail} now={now}>
       <ConfirmButton
         label={t('waiting.withdraw.button')}
+        isCompact
         title={t('waiting.withdraw.title')}
         message={t('waiting.withdraw.message', { name })}
         confirmLabel={t('waiting.withdraw.confirm')}
         cancelLabel={t('waiting.withdraw.cancel')}
         onConfirm={() => withdrawCase(id).unwrap()}
       />
-    </>
+    </ReminderActions>
   );
 
   return (

@@ -4,6 +4,7 @@ import type { Profile } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Card, PressableCard } from '@/components/Card';
+import { IconLabel } from '@/components/IconLabel';
 import { IconTile } from '@/components/IconTile';
 import { PawLoader } from '@/components/PawLoader';
 import { Column, Row } from '@/components/Stack';
@@ -13,13 +14,14 @@ import { createThemedStyles, radius, sizes, spacing } from '@/theme';
 
 interface CoupleCardProps {
   profile: Profile | undefined;
+  isError: boolean;
   now: number;
   onPress: () => void;
 }
 
 const AVATAR_SIZE = 36;
 
-export function CoupleCard({ profile, now, onPress }: CoupleCardProps) {
+export function CoupleCard({ profile, isError, now, onPress }: CoupleCardProps) {
   const { t } = useTranslation('home');
   const styles = useStyles();
   const cardStyle = [styles.card, !useIsCompactLayout() && styles.flexible];
@@ -27,7 +29,11 @@ export function CoupleCard({ profile, now, onPress }: CoupleCardProps) {
   if (!profile) {
     return (
       <Card justify="center" style={cardStyle}>
-        <PawLoader color="divider" />
+        {isError ? (
+          <IconLabel icon="people-outline" label={t('couple.unavailable')} color="textSecondary" />
+        ) : (
+          <PawLoader color="divider" />
+        )}
       </Card>
     );
   }

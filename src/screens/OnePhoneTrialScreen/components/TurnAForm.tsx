@@ -33,7 +33,7 @@ export function TurnAForm(props: TurnAFormProps) {
       secondaryActions={<DiscardDraftButton onDiscard={props.onDiscard} />}
     >
       <StepIndicator step={1} />
-      <OfflineBanner />
+      <OfflineBanner hasDraftHint />
       <MascotPrompt message={t('trial.promptA')} />
       <NameLayout gap="md" align="stretch">
         <Column isFlexible={!isCompact}>

@@ -29,7 +29,7 @@ it('hides the names in the title and summary too', async () => {
 
   await press('Show names', 'switch');
 
-  expect(screen.getByText('Cat B’s pan')).toBeOnTheScreen();
+  expect(screen.getByText('Teal cat’s pan')).toBeOnTheScreen();
   expect(screen.queryByText(/Jamie|Riley/)).toBeNull();
 });
 
