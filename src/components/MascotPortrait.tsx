@@ -13,11 +13,11 @@ interface MascotPortraitProps {
 const MASCOT_SCALE = 0.88;
 
 export function MascotPortrait({ mood, size, tone = 'primary' }: MascotPortraitProps) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  // The mascot's robe is invisible against the dark theme's tints.
+  const backgroundColor = isDark ? colors.ornament : colors[`${tone}Tint`];
   return (
-    <View
-      style={[styles.circle, { width: size, height: size, backgroundColor: colors[`${tone}Tint`] }]}
-    >
+    <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
       <Mascot mood={mood} size={size * MASCOT_SCALE} isAnimated />
     </View>
   );

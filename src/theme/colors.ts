@@ -43,7 +43,7 @@ export const darkColors: Colors = {
   primary: '#B3A9FF',
   onPrimary: '#1A1440',
   primaryTint: '#3B3378',
-  ornament: '#6A5FC4',
+  ornament: '#675CBD',
   viewer: '#FFAE80',
   viewerTint: '#43291F',
   partner: '#6FDDD2',
