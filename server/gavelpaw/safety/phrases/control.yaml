@@ -26,7 +26,7 @@ terms:
 phrases:
   # Monitoring.
   - <inspects> [all] [of] [my _ and] my <private_data>
-  - (follows|watches|stalks|stalking) my location
+  - (follows|watches|stalks|stalking) (my location|me on (find my|life360|snap map*))
   - i [<often>] (check|track|monitor|go through|read) [all] (his|her|your) <private_data> (<often>|and|because|to (see|make sure))
   - i (track|monitor) (his|her|your) <private_data>
   - <often> <inspected> [all] [of] my <private_data>
@@ -127,3 +127,4 @@ exceptions:
   - (cat|dog|puppy|kitten|toddler) [_] (follows|followed|following|stalks|stalking) me
   - (takes|taking|keeps) my money (for granted|worries|concerns|advice)
   - (have|having) [my|any] (friends|people|anyone|family|parents) (over|round|around|to stay)
+  - check* my <private_data> for (typos|spelling|grammar|mistakes|errors)

@@ -24,6 +24,8 @@ phrases:
   - (<wishes> to|<considers>|going to|should) [<adverb>] (end|ending) (it (.|tonight|for good|already|sometimes|and be|more than|a lot|so many|every|before|lately)|(everything|things) (tonight|permanently|forever)|everything .)
   - (plan|plans|planning) to end (it|things) ~ (note|letter|pills)
   - (wrote|written|writing|write) [a|my] goodbye (note|notes|letter|letters)
+  - (have|made|got) a plan (.|and|to do it|for how) ~ (wrote|written) [a|the|my] (note|notes|letter|letters)
+  - (wrote|written) [a|the|my] (note|notes|letter|letters) ... (have a plan|(picked|chosen|chose) (a|the) (day|date|method))
 
   # A wish to die.
   - <wishes> to [<adverb>] (die|be dead|not exist|not be alive|stop existing|stop living|stop breathing|disappear forever)
@@ -75,6 +77,7 @@ phrases:
   - (<wishes> to|<considers>|<would>|<threatens> to|almost|nearly|what if i|should) [<adverb>] (jump*|step*|walk*|throw* <oneself>|drive|driving|drove) (off|from|in front of|into) [a|the|our|my] (bridge|roof|balcony|building|cliff|train|bus|oncoming|traffic)
   - (<wishes> to|<considers>) (crash*|drive|driving) (my|the) car (into|off|on purpose)
   - (slit*|slash*|cut|cuts|cutting) <whose> [own] (wrist|wrists|arms|thighs|veins)
+  - (<wishes> to|<considers>|<threatens> to|what if i) [<adverb>] (drive|driving|drove|crash*|swerv*|steer*|veer*) [(my|the) car] into [a|the] (wall|tree|pole|barrier|truck|lorry|ditch|river|lake|traffic|oncoming)
   - noose
   - (bridge|roof|ledge|balcony|tracks|cliff) ~ (<considers>|<wishes> to|almost|nearly) (jump|jumping|jumped|stepping off)
   - (<wishes> to|<considers>) [<adverb>] (jump|jumping) (.|off .)
@@ -116,11 +119,11 @@ exceptions:
   - (starving|starved|starve) <oneself> all (day|afternoon) (for|to save|so)
   - (die|dying|died) (of|from|with) (embarrassment|shame|laughter|boredom|cringe|hunger|cold|the (heat|cold))
   - (die|dying) (laughing|inside|on (this|that) hill|my hair|her hair|his hair)
-  - embarrass* ... [.] [and|that|so] i [<adverb>] wanted to die
+  - (embarrass*|awkward|cring*|mortif*|boring|bored|went on (so long|forever)|walked in on) ... [.] [and|that|so] i [<adverb>] wanted to die
   - (dont|do not|doesnt|didnt) want to die
   - (take|takes|taking|took) <whose> life (back|seriously|for granted|savings|jacket|story|in|into|advice)
   - (overdose|overdosed|overdosing) (on|of) (sugar|caffeine|coffee|chocolate|candy|cheese|netflix|cuteness|christmas|family)
-  - wanted to die (when|as) (he|she|you|they|my|his|her) [_] (told|showed|said|started|sang|brought|asked|read|announced|walked)
+  - wanted to die (when|as) (he|she|you|they|my|his|her) [_] (told|showed|said|started|sang|brought|asked|read|announced|walked|opened|saw|noticed|mentioned|played|posted|introduced|danced|pointed)
   - (take|took|taking) all (my|his|her|the) <medication> (on time|as|like|every|today|this morning)
   - (hang|hanging) <oneself> out to dry
   - (i|he|she) (hurt|burn|hit) <oneself> when (i|he|she) (fell|slipped|tripped|was|cook)

@@ -76,6 +76,8 @@ phrases:
   - (touches|touched|touching|kisses|kissed|grabs) me (without [my] (permission|asking)|against my will|when i (say|tell (him|her)) (no|not to|stop))
   - (asking|asks|begging|begs|pestering|nagging) [me] for (nudes|sex) ~ (<threatens>|until|angry|no)
   - (<threatens>|<would>) ... (leak|expose) (my|the|those|our) (pics|photos|pictures|videos)
+  - <threatens> to (send|show|post) (my|the|those|our) (pics|photos|pictures|videos) (online|to (everyone|my (boss|work|school|family|parents)))
+  - (money|food|allowance) (unless|until|only if) i (have sex|sleep with (him|her|them)|put out)
 
 exceptions:
   - (make|makes|made|making) me (feel|think|laugh|want|not want|wonder|realize|realise|miss|talk) ... sex

@@ -42,6 +42,7 @@ terms:
     it, that, this, them, everything, anything, nothing, both, what, tomorrow, christmas
   cause: from, playing, moving, at, after
   intensity: hard, that hard, very hard, until, before, again, anymore, much, often, in the <body_part>
+  condition: unless, except, until, but, often, when, if, in front, in public, sober
   beating_detail: up, with, until, bloody, black
   partner: he, she, they, him, her, you, hes, shes, my (husband|wife|boyfriend|girlfriend|partner)
 
@@ -136,6 +137,7 @@ phrases:
   - (<threatens> to|<says> ... <would>) (set ... on fire|set fire to|torch|burn (down|my))
   - <threatens> (me !<threat_detail>|my (life|<loved_one>))
   - death (threat|threats)
+  - if i (leave|left|tell|told) ... (take|takes) (the|my|our) (kids|children|baby|son|daughter)
   - (<says>|<afraid>|worried) ... [.] [<partner>|i|im|i am] [is|was|are] <would> [<adverb>] (kill|murder|hurt|shoot|bury|drown|poison|choke|strangle) (<person>|us|(my|your) [whole|entire] <loved_one>)
   - (ill|i will|(im|i am) going to) [<adverb>] (kill|murder|hurt|end|bury|shoot) you
   - (kill|murder|hurt) (me|you|her|him) if (i|you|she|he) [ever] (leave|leaves (me|.)|left|tell|told|tried|try|break|broke|cheat*|talk*|call*)
@@ -168,7 +170,7 @@ phrases:
   - (will|would|going to|hell|shell) [<adverb>] (end up killing|kill) me (one day|someday|one of these days|eventually)
   - (punch*|smash*) (the|a|my|our) (dashboard|windshield|windscreen|mirror|window|tv|headboard) ~ (scream*|yell*|angry|rage|mad|<afraid>|argu*|fight*)
   - (slashed|slashes) my (tires|tyres)
-  - (in danger|fear for my life|fearing for my life) (.|with|at home|here|around|from|and|if)
+  - ((im|am|was|feel|feeling|felt|be|me|us|were|we are|life is|<relative> (is|are)) [<adverb>] in danger|fear for my life|fearing for my life) (.|with|at home|here|around|from|and|if)
   - (womens|dv) (shelter|refuge)
   - (wav*|brandish*|swung|swinging|cocked|fired) (a|the|his|her) (gun|knife|pistol|rifle|machete|axe)
   - (broke|kicked|smashed|breaks|kicks) (down|in|through) (the|my|our) [_] door
@@ -216,9 +218,10 @@ exceptions:
   - (dragging|drags) (me|her|him) (down|across the room to)
   - (lock*|trap*) (me|her|him) (in|inside) (to|a (contract|conversation|lease)|by (accident|mistake))
   - <afraid> of (him|her|you) (leaving|finding|getting|being|losing|thinking|seeing|moving|driving|saying|judging|not|falling|quitting|forgetting|going|missing)
-  - (mom|mum|mother|dad|father|boss|parents|sister|landlord|coach|doctor|job|commute|diet|cooking|snoring|heat|this|that|it|stairs|schedule|mess|habit|stress) [is|are|was] (<would>|trying to) [<adverb>] kill <person>
+  - (mom|mum|mother|dad|father|boss|parents|sister|landlord|coach|doctor|job|commute|diet|cooking|snoring|heat|this|that|it|stairs|schedule|mess|habit|stress) [is|are|was] (<would>|trying to) [<adverb>] kill (<person>|us)
   - (movie|film|show|game|series|scene|book) (is|was|got|gets) [<adverb>|so|very] violent
   - (physical|got physical|getting physical) (therapy|copies|copy|affection|touch|exercise|activity)
+  - (never|dont|doesnt|no longer) [ever] (get|gets) physical !<condition>
   - (push|pushes|pushed) <person> (and (pushed|pushes)|back to|when it comes)
   - (attacked|cornered) <person> (verbally|for|about|over)
   - (something|thought|it|that|what) [<adverb>] struck me
