@@ -12,6 +12,7 @@ import {
   PREVIEW_PORT,
   PREVIEW_URL,
   REPOSITORY_ROOT,
+  SERVER_DIRECTORY,
   TEMPORARY_DIRECTORY,
 } from './e2e/environment';
 
@@ -33,6 +34,7 @@ fs.mkdirSync(TEMPORARY_DIRECTORY, { recursive: true });
 export default defineConfig({
   testDir: 'e2e/specs',
   outputDir: path.join(REPOSITORY_ROOT, 'test-results', `e2e-${API_PORT}`),
+  globalTeardown: path.join(REPOSITORY_ROOT, 'e2e', 'globalTeardown.ts'),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
@@ -65,7 +67,7 @@ export default defineConfig({
     {
       name: 'API',
       command: 'poetry run python -m dev --reset',
-      cwd: path.join(REPOSITORY_ROOT, 'server'),
+      cwd: SERVER_DIRECTORY,
       url: `${API_URL}/readyz`,
       env: {
         HOST,

@@ -9,6 +9,7 @@ export const API_URL = `http://${HOST}:${API_PORT}`;
 export const PREVIEW_URL = `http://${HOST}:${PREVIEW_PORT}`;
 
 export const REPOSITORY_ROOT = path.resolve(__dirname, '..');
+export const SERVER_DIRECTORY = path.join(REPOSITORY_ROOT, 'server');
 export const TEMPORARY_DIRECTORY = path.join(os.tmpdir(), `gavelpaw-e2e-${API_PORT}`);
 
 /** The run's own database, on the PostgreSQL server of DATABASE_URL. */

@@ -64,7 +64,7 @@ export function createQueryScenes(
       arrange: async (phone) => {
         await openWithError(phone);
         await phone.network.goOffline();
-        await phone.expectText('This will load as soon as');
+        await phone.expectText('This will load once');
       },
     },
   ];

@@ -43,6 +43,17 @@ export const authScenes: SceneGroup = {
       },
     },
     {
+      id: 'age-invalid',
+      description: 'Birth year, with an inline error',
+      arrange: async (phone) => {
+        await phone.launch(null);
+        await phone.tap('Get started');
+        await phone.fillFields({ 'Birth year': '96' });
+        await phone.tap('Continue');
+        await phone.expectText('in four digits');
+      },
+    },
+    {
       id: 'age-birthday',
       description: 'Turning 14 this year',
       arrange: async (phone) => {

@@ -28,7 +28,6 @@ export const boardScenes: SceneGroup = {
       id: 'history',
       description: 'Tallies and history',
       hasUserText: true,
-      isFeatured: true,
       arrange: async (phone, content) => {
         await openBoard(phone, await getAccountWithHistory(content));
         await phone.expectText('Share of the fault, case by case');

@@ -136,7 +136,7 @@ export const caseStatusScenes: SceneGroup = {
     {
       id: 'unlinked',
       description: 'Closed by unlinking: both',
-      arrange: openClosedCase('jamie', unlink, 'This case closed when you unlinked'),
+      arrange: openClosedCase('jamie', unlink, 'This case closed when you two unlinked'),
     },
     {
       id: 'missing',

@@ -28,7 +28,6 @@ export const complaintScenes: SceneGroup = {
       id: 'written',
       description: 'Ready to send',
       hasUserText: true,
-      isFeatured: true,
       arrange: async (phone, content) => {
         await writeComplaint(phone, content);
         await phone.expectText('Draft saved on this phone');
@@ -97,7 +96,7 @@ export const complaintScenes: SceneGroup = {
       arrange: async (phone, content) => {
         await writeComplaint(phone, { ...content, statement: UNSAFE_STATEMENT });
         await phone.form.sendComplaint();
-        await phone.expectText('This sounds like a lot to carry');
+        await phone.expectText('That’s a lot to carry');
       },
     },
     {

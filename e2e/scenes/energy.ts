@@ -16,6 +16,7 @@ async function openEnergy(phone: Phone, { balance, watchedAdCount = 2, fakes }: 
   await account.setBalance(balance);
   await phone.launch(account, { fakes });
   await phone.home.openEnergy();
+  return account;
 }
 
 function tapOffer(offer: string, expectedText: string, fakes?: EnergyState['fakes']): Arrange {
@@ -92,6 +93,29 @@ export const energyScenes: SceneGroup = {
       id: 'coffee-pending',
       description: 'Coffee paid for, server unreachable',
       arrange: tapOfferWithoutServer('Buy coffee', 'paid for and saved'),
+    },
+    {
+      id: 'coffee-deferred',
+      description: 'Coffee paid for, with no room for it',
+      arrange: async (phone) => {
+        const account = await openEnergy(phone, { balance: 15 });
+        phone.errors.allowStatus(409);
+        await phone.network.intercept('POST /energy/purchase', async (route) => {
+          await account.setBalance(16);
+          await route.continue();
+        });
+        await phone.tap('Buy coffee');
+        await phone.expectText('as soon as there’s room');
+      },
+    },
+    {
+      id: 'offline-loaded',
+      description: 'Offline, with the last known balance',
+      arrange: async (phone) => {
+        await openEnergy(phone, { balance: 1 });
+        await phone.network.goOffline();
+        await phone.expectText('Needs a connection');
+      },
     },
     ...createQueryScenes('GET /energy', async (phone) => {
       await phone.launch(await createAccount());

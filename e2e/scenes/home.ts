@@ -15,7 +15,6 @@ export const homeScenes: SceneGroup = {
       id: 'linked',
       description: 'A case to answer and a new verdict',
       hasUserText: true,
-      isFeatured: true,
       arrange: async (phone, content) => {
         await phone.launch(await getAccountWithHistory(content));
         await phone.home.waitUntilLoaded();

@@ -29,6 +29,27 @@ export const settingsScenes: SceneGroup = {
   scenes: [
     { id: 'linked', description: 'Linked', hasUserText: true, arrange: openSettings },
     {
+      id: 'loading',
+      description: 'Loading',
+      arrange: async (phone) => {
+        await phone.network.stall('GET /me');
+        await phone.launch(await createAccount());
+        await phone.tap('Settings');
+        await phone.expectText('Help and account');
+      },
+    },
+    {
+      id: 'error',
+      description: 'The server is unreachable',
+      arrange: async (phone) => {
+        await phone.network.refuse('GET /me');
+        await phone.launch(await createAccount());
+        await phone.tap('Settings');
+        await phone.expectText('Help and account');
+        await phone.expectText('We can’t reach Gavelpaw');
+      },
+    },
+    {
       id: 'offline',
       description: 'Unlinked and offline, after a failed export',
       arrange: async (phone) => {
@@ -84,7 +105,7 @@ export const settingsScenes: SceneGroup = {
     {
       id: 'help',
       description: 'Someone to talk to',
-      arrange: tapRow('Someone to talk to', 'You’re not on your own'),
+      arrange: tapRow('Someone to talk to', 'You’re not alone'),
     },
     {
       id: 'lock',

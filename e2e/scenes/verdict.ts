@@ -35,7 +35,6 @@ export const verdictScenes: SceneGroup = {
       id: 'complainant',
       description: 'Complainant, whose partner is ready to make up',
       hasUserText: true,
-      isFeatured: true,
       arrange: openVerdictFromHistory,
     },
     {
@@ -74,7 +73,7 @@ export const verdictScenes: SceneGroup = {
       arrange: async (phone, content) => {
         const { jamie } = await openNewVerdict(phone, content);
         await jamie.request('DELETE /me');
-        await phone.expectText('This part was removed');
+        await phone.expectText('What Former partner said');
       },
     },
     {
@@ -121,7 +120,7 @@ export const verdictScenes: SceneGroup = {
         await phone.tap('Share verdict');
         await phone.getSwitch('Show names').click();
         await phone.getSwitch('Show summary').click();
-        await phone.expectText('Cat A');
+        await phone.expectText('Ginger cat');
       },
     },
   ],

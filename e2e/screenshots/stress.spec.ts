@@ -4,12 +4,7 @@ import { REPOSITORY_ROOT } from '../environment';
 import { DEFAULT_CONTENT } from '../fixtures/content';
 import { test } from '../fixtures/test';
 import { SCENES } from '../scenes';
-import {
-  emulateSafeArea,
-  expandToContentHeight,
-  NOTCHED_PHONE_INSETS,
-  scrollToTop,
-} from './capture';
+import { expandToContentHeight, scrollToTop } from './capture';
 import { reportFontScale, scaleText } from './fontScale';
 import { EMOJI_CONTENT, KOREAN_CONTENT, LONGEST_CONTENT } from './stressContent';
 
@@ -23,15 +18,15 @@ const VARIANTS = [
   { id: 'korean', content: KOREAN_CONTENT },
 ];
 
-for (const { id, viewport, insets = NOTCHED_PHONE_INSETS, fontScale, content } of VARIANTS) {
+for (const { id, viewport, insets, fontScale, content } of VARIANTS) {
   const scenes = content ? SCENES.filter(({ hasUserText }) => hasUserText) : SCENES;
 
   for (const { name, arrange } of scenes) {
-    test(name + ` (${id})`, { tag: ['@stress', `@${id}`] }, async ({ phone }) => {
+    test(`${name} (${id})`, { tag: ['@stress', `@${id}`] }, async ({ phone }) => {
       const { page } = phone;
       if (viewport) await page.setViewportSize(viewport);
       if (fontScale) await reportFontScale(page, fontScale);
-      await emulateSafeArea(page, insets);
+      await phone.device.emulateSafeArea(insets);
       await arrange(phone, content ?? DEFAULT_CONTENT);
       if (fontScale) await scaleText(page, fontScale);
       await scrollToTop(page);

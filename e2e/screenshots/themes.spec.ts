@@ -9,14 +9,15 @@ import { DEFAULT_CONTENT } from '../fixtures/content';
 import { test } from '../fixtures/test';
 import { SCENES } from '../scenes';
 import { switchToDarkScheme } from '../scenes/rendering';
-import {
-  emulateSafeArea,
-  expandToContentHeight,
-  NOTCHED_PHONE_INSETS,
-  scrollToTop,
-} from './capture';
+import { expandToContentHeight, scrollToTop } from './capture';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'docs', 'screenshots');
+const README_SCENE_NAMES = [
+  'home-linked',
+  'complaint-written',
+  'verdict-complainant',
+  'trial-handover',
+];
 
 async function saveScreenshot(page: Page, fileName: string, { fullPage = true } = {}) {
   await fs.mkdir(OUTPUT_DIRECTORY, { recursive: true });
@@ -28,7 +29,7 @@ async function saveScreenshot(page: Page, fileName: string, { fullPage = true } 
 for (const { name, arrange } of SCENES) {
   test(name, { tag: '@docs' }, async ({ phone }) => {
     const { page } = phone;
-    await emulateSafeArea(page, NOTCHED_PHONE_INSETS);
+    await phone.device.emulateSafeArea();
     await arrange(phone, DEFAULT_CONTENT);
     await scrollToTop(page);
     await expandToContentHeight(page);
@@ -42,13 +43,15 @@ for (const { name, arrange } of SCENES) {
 test.describe('README', () => {
   test.use({ deviceScaleFactor: 2 });
 
-  for (const { name, arrange } of SCENES.filter(({ isFeatured }) => isFeatured)) {
+  for (const [index, name] of README_SCENE_NAMES.entries()) {
+    const { arrange } = SCENES.find((scene) => scene.name === name)!;
+
     test(name, { tag: '@docs' }, async ({ phone }) => {
-      await emulateSafeArea(phone.page, NOTCHED_PHONE_INSETS);
+      await phone.device.emulateSafeArea();
       await arrange(phone, DEFAULT_CONTENT);
       await scrollToTop(phone.page);
 
-      await saveScreenshot(phone.page, `readme-${name}`, { fullPage: false });
+      await saveScreenshot(phone.page, `readme-${index + 1}`, { fullPage: false });
     });
   }
 });

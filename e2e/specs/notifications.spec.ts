@@ -78,7 +78,7 @@ test('the reminder link names the case and not its title', async ({ phone, coupl
   const caseId = await couple.jamie.fileComplaint(DEFAULT_CONTENT);
   await phone.launchAtCase(couple.jamie, caseId);
 
-  await phone.tap('Send a link instead');
+  await phone.tap('Send a link');
 
   const { message } = await phone.device.getSharedItem('text');
   expect(message).toContain(`/case/${caseId}`);
