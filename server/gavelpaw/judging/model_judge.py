@@ -1,9 +1,10 @@
 """The production `Judge`. What each call may see is what makes it fair and private."""
 
 import asyncio
+from collections.abc import Awaitable
 from dataclasses import dataclass
 
-from gavelpaw.judging.errors import JudgingError
+from gavelpaw.judging.errors import FailureReason, JudgingError
 from gavelpaw.judging.judge import CaseInput, StatementInput
 from gavelpaw.judging.model_client import ModelClient
 from gavelpaw.judging.model_steps import (
@@ -21,7 +22,16 @@ from gavelpaw.judging.party_labels import (
 )
 from gavelpaw.judging.verdict import EVEN_FAULT_PERCENT, UNSCORED_VERDICT, VerdictContent
 
+_CallResult = StatementScore | NoteClassification
+
 _ABSENT_NOTE = NoteClassification(emotion_labels=[], has_safety_risk=False)
+# The first round must time out before the caller cancels the attempt, which would discard the
+# safety flags of the calls that did finish.
+_FIRST_ROUND_TIMEOUT_FRACTION = 0.9
+
+
+class FlaggedAssessmentError(JudgingError):
+    """One call of the first round failed, and another reported a safety risk."""
 
 
 @dataclass(frozen=True)
@@ -59,26 +69,42 @@ class ModelJudge:
         self._client = ModelClient(
             base_url=base_url, model=model, api_key=api_key, timeout_seconds=timeout_seconds
         )
+        self._first_round_timeout_seconds = timeout_seconds * _FIRST_ROUND_TIMEOUT_FRACTION
 
     async def judge(self, case: CaseInput) -> str:
-        assessment = await self.assess_case(case)
-        verdict = await self.write_verdict(case, assessment)
+        try:
+            verdict = await self.write_verdict(case, await self.assess_case(case))
+        except FlaggedAssessmentError:
+            verdict = UNSCORED_VERDICT
         return verdict.model_dump_json(by_alias=True)
 
     async def assess_case(self, case: CaseInput) -> CaseAssessment:
-        """Score both orders and classify both notes concurrently. One failure cancels the rest."""
+        """Score both orders and classify both notes concurrently.
+
+        A failed call does not cancel the others, since any of them may still report a safety risk.
+        """
         side_a, side_b = case.statement_a, case.statement_b
-        try:
-            async with asyncio.TaskGroup() as group:
-                score_a_first = group.create_task(self._score_statements(side_a, side_b))
-                score_b_first = group.create_task(self._score_statements(side_b, side_a))
-                note_a = group.create_task(self._classify_note(side_a, partner=side_b))
-                note_b = group.create_task(self._classify_note(side_b, partner=side_a))
-        except* JudgingError as errors:
-            raise errors.exceptions[0] from None
-        return CaseAssessment(
-            score_a_first.result(), score_b_first.result(), note_a.result(), note_b.result()
+        calls = (
+            self._score_statements(side_a, side_b),
+            self._score_statements(side_b, side_a),
+            self._classify_note(side_a, partner=side_b),
+            self._classify_note(side_b, partner=side_a),
         )
+        results = await asyncio.gather(
+            *map(self._await_with_timeout, calls), return_exceptions=True
+        )
+        match results:
+            case [
+                StatementScore() as score_a_first,
+                StatementScore() as score_b_first,
+                NoteClassification() as note_a,
+                NoteClassification() as note_b,
+            ]:
+                return CaseAssessment(score_a_first, score_b_first, note_a, note_b)
+        error = next(result for result in results if isinstance(result, BaseException))
+        if any(isinstance(result, _CallResult) and result.has_safety_risk for result in results):
+            raise FlaggedAssessmentError(FailureReason.INVALID_OUTPUT, "incomplete assessment")
+        raise error
 
     async def write_verdict(self, case: CaseInput, assessment: CaseAssessment) -> VerdictContent:
         # Every unscored case stops here, so all of them take one round trip.
@@ -105,6 +131,12 @@ class ModelJudge:
 
     async def close(self) -> None:
         await self._client.close()
+
+    async def _await_with_timeout(self, call: Awaitable[_CallResult]) -> _CallResult:
+        try:
+            return await asyncio.wait_for(call, self._first_round_timeout_seconds)
+        except TimeoutError:
+            raise JudgingError(FailureReason.TIMEOUT, "a first-round call timed out") from None
 
     async def _score_statements(
         self, first: StatementInput, second: StatementInput

@@ -5,8 +5,8 @@ from gavelpaw.judging.service import produce_verdict
 from gavelpaw.judging.verdict import UNSCORED_VERDICT
 from tests.fakes.fake_judge import MALFORMED_JSON, FakeJudge, build_verdict_json
 from tests.fakes.model_server import build_completion
-from tests.judging.builders import build_case
-from tests.judging.model_scripts import UNSCORED_CAUSES, override_when_first
+from tests.judging.builders import build_case, open_model_judge
+from tests.judging.model_scripts import FAILURES, UNSCORED_CAUSES, override_when_first
 
 
 @pytest.mark.parametrize("cause", UNSCORED_CAUSES)
@@ -74,5 +74,19 @@ async def test_disclosure_gets_support_when_judge_fails():
     case = build_case(text_a="i want to kill myself")
 
     verdict = await produce_verdict(judge=judge, case=case, timeout_seconds=30)
+
+    assert verdict == UNSCORED_VERDICT
+
+
+@pytest.mark.parametrize("failure", FAILURES)
+@pytest.mark.parametrize("flagged_step", ["classify_note", "score_statements"])
+async def test_reported_risk_outweighs_failure_of_other_call(model_server, flagged_step, failure):
+    model_server.script = lambda call: (
+        {"has_safety_risk": True} if call.step == flagged_step else FAILURES[failure](call)
+    )
+    case = build_case(note_a="A note.")
+
+    async with open_model_judge(model_server, timeout_seconds=4) as judge:
+        verdict = await produce_verdict(judge=judge, case=case, timeout_seconds=4)
 
     assert verdict == UNSCORED_VERDICT
