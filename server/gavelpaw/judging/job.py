@@ -4,7 +4,6 @@ import asyncio
 from contextlib import suppress
 
 import structlog
-from structlog.contextvars import bound_contextvars
 
 from gavelpaw.context import AppContext
 from gavelpaw.database.engine import Database, DatabaseUnavailableError
@@ -28,19 +27,18 @@ logger = structlog.get_logger()
 
 
 async def run_job(context: AppContext, claim: Claim) -> None:
-    with bound_contextvars(case_id=str(claim.case_id)):
-        renewal = asyncio.create_task(keep_lease(context.database, claim))
-        try:
-            await judge_case(context, claim)
-        except asyncio.CancelledError:
-            renewal.cancel()
-            with suppress(DatabaseUnavailableError):
-                await release_claim(context.database, claim)
-            raise
-        except Exception:  # The lease runs out, and the case is claimed again.
-            logger.exception("judging_job_failed")
-        finally:
-            renewal.cancel()
+    renewal = asyncio.create_task(keep_lease(context.database, claim))
+    try:
+        await judge_case(context, claim)
+    except asyncio.CancelledError:
+        renewal.cancel()
+        with suppress(DatabaseUnavailableError):
+            await release_claim(context.database, claim)
+        raise
+    except Exception:  # The lease expires, and the case is claimed again.
+        logger.exception("judging_job_failed", case_id=str(claim.case_id))
+    finally:
+        renewal.cancel()
 
 
 async def keep_lease(database: Database, claim: Claim) -> None:
@@ -56,7 +54,7 @@ async def judge_case(context: AppContext, claim: Claim) -> None:
     if claim.claim_count <= MAX_CLAIM_COUNT:
         verdict = await request_verdict(context, claim)
     else:
-        logger.error("claim_limit_exceeded")
+        logger.error("claim_limit_exceeded", case_id=str(claim.case_id))
         context.metrics.judge_failures.inc()
     while True:  # The model's work is kept through a database outage.
         try:
@@ -78,7 +76,6 @@ async def request_verdict(context: AppContext, claim: Claim) -> VerdictContent |
                 case=case,
                 timeout_seconds=context.settings.judge_timeout_seconds,
             )
-    except JudgingError as error:
-        logger.warning("judging_failed", error=str(error))
+    except JudgingError:
         context.metrics.judge_failures.inc()
         return None

@@ -28,7 +28,10 @@ async def produce_verdict(
     """
     try:
         verdict = await _request_verdict_with_retry(judge, case, timeout_seconds)
-    except JudgingError:
+    except JudgingError as error:
+        # Logged before the filter's result is read, and without a case id, so that the log does
+        # not reveal a match.
+        logger.warning("judging_failed", error=str(error))
         # A disclosure gets the supportive message even when the model is down.
         if case.has_safety_phrase:
             return UNSCORED_VERDICT

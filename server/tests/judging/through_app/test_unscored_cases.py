@@ -54,3 +54,17 @@ async def test_nothing_is_logged_about_cause(model_server, jamie, run_model_tria
 
     events = {json.loads(line)["event"] for line in log_output.getvalue().splitlines()}
     assert events == {"request_finished"}
+
+
+async def test_log_of_model_outage_is_same_whether_or_not_filter_matched(
+    model_server, run_model_trial, log_output
+):
+    await model_server.stop()
+
+    await run_model_trial()
+    await run_model_trial(note_b="he hits me")
+
+    entries = [json.loads(line) for line in log_output.getvalue().splitlines()]
+    warnings = [entry | {"timestamp": None} for entry in entries if entry["level"] == "warning"]
+    assert [entry["event"] for entry in warnings[:2]] == ["judge_attempt_failed", "judging_failed"]
+    assert warnings[:2] == warnings[2:]
