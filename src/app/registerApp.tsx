@@ -1,3 +1,4 @@
+import NetInfo from '@react-native-community/netinfo';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
@@ -10,6 +11,8 @@ import { App } from './App';
 export function registerApp(services: Services): void {
   const store = createStore(services);
   setUpNotifications(store, services);
+  // The default probes a Google address every minute, and the app needs only `isConnected`.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   void preventAutoHideAsync();
   registerRootComponent(() => <App services={services} store={store} />);
 }

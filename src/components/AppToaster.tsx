@@ -10,6 +10,8 @@ export function AppToaster() {
     <Toaster
       position="top-center"
       visibleToasts={1}
+      // The iOS overlay is modal, which confines VoiceOver to the toast.
+      fullWindowOverlay={false}
       duration={2500}
       icons={{
         success: <Icon name="checkmark-circle" color="onInverse" />,

@@ -59,6 +59,10 @@ export interface Billing {
   getPrice(productId: string): Promise<string>;
   /** Resolves the storeTransactionId, or null when the user cancels. Rejects when the store fails. */
   buy(productId: string): Promise<string | null>;
+  /** Paid transactions, including those whose `buy` never resolved because the app was killed. */
+  listUnfinishedTransactions(): Promise<string[]>;
+  /** Consumes a transaction that the server has credited. */
+  finishTransaction(storeTransactionId: string): Promise<void>;
 }
 
 /** Everything that the entry point supplies to the app. */

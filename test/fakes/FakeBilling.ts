@@ -4,7 +4,7 @@ export type PurchaseOutcome = 'purchased' | 'cancelled' | 'error';
 
 /** Issues transaction ids with the `fake-` prefix that the dev server's verifier accepts. */
 export class FakeBilling implements Billing {
-  readonly transactionIds: string[] = [];
+  private readonly unfinishedIds = new Set<string>();
 
   constructor(
     private readonly getOutcome: () => PurchaseOutcome,
@@ -24,7 +24,16 @@ export class FakeBilling implements Billing {
       return Promise.resolve(null);
     }
     const transactionId = `fake-${this.createUuid()}`;
-    this.transactionIds.push(transactionId);
+    this.unfinishedIds.add(transactionId);
     return Promise.resolve(transactionId);
+  }
+
+  listUnfinishedTransactions(): Promise<string[]> {
+    return Promise.resolve([...this.unfinishedIds]);
+  }
+
+  finishTransaction(storeTransactionId: string): Promise<void> {
+    this.unfinishedIds.delete(storeTransactionId);
+    return Promise.resolve();
   }
 }

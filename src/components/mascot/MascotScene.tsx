@@ -18,7 +18,7 @@ interface MascotSceneProps {
   isAnimated?: boolean;
 }
 
-function Column({ height }: { height: number }) {
+function Pillar({ height }: { height: number }) {
   const { isDark } = useTheme();
   const { column, columnDetail } = isDark ? sceneColors.dark : sceneColors.light;
 
@@ -50,8 +50,8 @@ export function MascotScene({ mood, height, isAnimated }: MascotSceneProps) {
     <View aria-hidden style={[styles.scene, { height, backgroundColor: colors.primaryTint }]}>
       <View style={[styles.arch, archStyle]} />
       <View style={styles.columnRow}>
-        <Column height={mascotSize * COLUMN_HEIGHT_RATIO} />
-        <Column height={mascotSize * COLUMN_HEIGHT_RATIO} />
+        <Pillar height={mascotSize * COLUMN_HEIGHT_RATIO} />
+        <Pillar height={mascotSize * COLUMN_HEIGHT_RATIO} />
       </View>
       <Mascot mood={mood} size={mascotSize} isAnimated={isAnimated} />
       <View style={styles.desk} />

@@ -1,4 +1,3 @@
-import { getCalendars } from 'expo-localization';
 import { useEffect, useEffectEvent } from 'react';
 
 import { api } from '@/api/api';
@@ -7,12 +6,9 @@ import { useIsForeground } from '@/hooks/useIsForeground';
 import type { StorageKey } from '@/services/ScopedStorage';
 
 import { useAccountStorage } from './AccountStorageContext';
+import { getDeviceTimeZone } from './timeZone';
 
 export const PROFILE_KEY: StorageKey<Profile> = { name: 'profile' };
-
-export function getDeviceTimeZone(): string {
-  return getCalendars()[0].timeZone ?? 'UTC';
-}
 
 /** The server's profile, or the last stored one until it loads. */
 export function useProfile(): Profile | undefined {

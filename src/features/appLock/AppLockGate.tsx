@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { IsLockedContext } from '@/hooks/IsLockedContext';
 import { ServicesContext, useServices } from '@/services/ServicesContext';
@@ -8,6 +9,12 @@ import { AppLockSettingContext } from './AppLockSettingContext';
 import { LockScreen } from './LockScreen';
 import { SystemUiTracker } from './SystemUiTracker';
 import { useAppLock } from './useAppLock';
+
+/** iOS presents a share sheet above the root view, so only a window overlay covers an open one. */
+function LockOverlay({ children }: { children: ReactNode }) {
+  const content = <View style={StyleSheet.absoluteFill}>{children}</View>;
+  return Platform.OS === 'ios' ? <FullWindowOverlay>{content}</FullWindowOverlay> : content;
+}
 
 /** Mounts `children` at the first unlock. A later lock covers them and keeps their state. */
 export function AppLockGate({ children }: { children: ReactNode }) {
@@ -28,9 +35,9 @@ export function AppLockGate({ children }: { children: ReactNode }) {
         </ServicesContext>
       </View>
       {isLocked && (
-        <View style={StyleSheet.absoluteFill}>
+        <LockOverlay>
           <LockScreen onUnlock={unlock} />
-        </View>
+        </LockOverlay>
       )}
     </>
   );

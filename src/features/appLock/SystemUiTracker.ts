@@ -39,6 +39,8 @@ export class SystemUiTracker {
       adProvider: adProvider && { showRewarded: () => this.trackCall(adProvider.showRewarded()) },
       billing: billing && {
         getPrice: (productId) => billing.getPrice(productId),
+        listUnfinishedTransactions: () => billing.listUnfinishedTransactions(),
+        finishTransaction: (id) => billing.finishTransaction(id),
         buy: (productId) => this.trackCall(billing.buy(productId)),
       },
     };

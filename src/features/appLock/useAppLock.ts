@@ -33,7 +33,7 @@ export function useAppLock(systemUiTracker: SystemUiTracker): AppLock {
     setIsEnabled(value);
   }
 
-  const unlocking = useAsyncAction(async () => {
+  const unlockAction = useAsyncAction(async () => {
     if (!(await deviceLock.isAvailable())) {
       // Removing the passcode requires the passcode, so this admits nobody but the owner.
       saveSetting(false);
@@ -54,7 +54,7 @@ export function useAppLock(systemUiTracker: SystemUiTracker): AppLock {
   }
 
   function promptIfEnabled() {
-    if (isEnabled) unlocking.run();
+    if (isEnabled) unlockAction.run();
   }
 
   useLockTrigger({
@@ -77,5 +77,5 @@ export function useAppLock(systemUiTracker: SystemUiTracker): AppLock {
     return () => void deviceLock.setAppSwitcherProtection(false).catch(() => undefined);
   }, [deviceLock, isEnabled]);
 
-  return { status, setting: { isEnabled, requestChange }, unlock: unlocking.run };
+  return { status, setting: { isEnabled, requestChange }, unlock: unlockAction.run };
 }

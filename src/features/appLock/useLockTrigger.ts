@@ -24,17 +24,17 @@ export function useLockTrigger({ systemUiTracker, onLeave, onReturn }: LockTrigg
 
   useEffect(() => {
     // iOS also mounts the app in the background, to run its task.
-    let absence =
+    let backgroundPeriod =
       AppState.currentState === 'background' ? { startedAt: Date.now(), isSystemUi: false } : null;
 
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'background') {
         const isSystemUi = Platform.OS === 'android' && systemUiTracker.isOpen();
-        absence = { startedAt: Date.now(), isSystemUi };
+        backgroundPeriod = { startedAt: Date.now(), isSystemUi };
         if (!isSystemUi) handleLeave();
-      } else if (state === 'active' && absence) {
-        const { startedAt, isSystemUi } = absence;
-        absence = null;
+      } else if (state === 'active' && backgroundPeriod) {
+        const { startedAt, isSystemUi } = backgroundPeriod;
+        backgroundPeriod = null;
         if (isSystemUi && Date.now() - startedAt <= MAX_SYSTEM_UI_DURATION_MS) return;
         if (isSystemUi) handleLeave();
         handleReturn();

@@ -1,5 +1,6 @@
 import { api } from '@/api/api';
 import type { PasswordChange, TokenPair } from '@/api/generated';
+import type { TokenManager } from '@/api/TokenManager';
 import { PROFILE_KEY } from '@/features/account/useProfile';
 import { removeAllDrafts } from '@/features/drafts/drafts';
 import { ScopedStorage } from '@/services/ScopedStorage';
@@ -21,22 +22,43 @@ export function changePassword(passwords: PasswordChange): AppThunk {
     );
 }
 
-/** Removes the account's tokens, drafts and profile from this device. */
-export function clearSession(userId: string): AppThunk {
-  return async (dispatch, _getState, { services, tokenManager }) => {
+/** Removes the signed-in account's drafts and stored profile from this device. */
+function removeAccountData(): AppThunk<void> {
+  return (_dispatch, getState, { services }) => {
+    const { userId } = getState().session;
+    if (userId === null) return;
     const storage = new ScopedStorage(services.keyValueStorage, userId);
     removeAllDrafts(storage);
     storage.remove(PROFILE_KEY);
+  };
+}
+
+function clearSession(): AppThunk {
+  return async (dispatch, _getState, { tokenManager }) => {
+    dispatch(removeAccountData());
     dispatch(signedOut());
     await tokenManager.clear();
   };
 }
 
 /** Signs out at once, offline too. The server revokes the session if the request reaches it. */
-export function signOut(userId: string): AppThunk {
+export function signOut(): AppThunk {
   return async (dispatch, _getState, { tokenManager }) => {
     const refreshToken = await tokenManager.getRefreshToken();
-    await dispatch(clearSession(userId));
+    await dispatch(clearSession());
     void dispatch(api.endpoints.logOut.initiate({ refreshToken }, { track: false }));
   };
+}
+
+export function deleteAccount(): AppThunk {
+  return async (dispatch) => {
+    // First, because after a lost response nobody could sign in to remove this data.
+    dispatch(removeAccountData());
+    await dispatch(api.endpoints.deleteAccount.initiate(undefined, { track: false })).unwrap();
+    await dispatch(clearSession());
+  };
+}
+
+export function getTokenManager(): AppThunk<TokenManager> {
+  return (_dispatch, _getState, { tokenManager }) => tokenManager;
 }

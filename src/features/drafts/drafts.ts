@@ -8,7 +8,8 @@ import type { ScopedStorage, StorageKey } from '@/services/ScopedStorage';
 
 /**
  * `caseId` is assigned at the first send and cleared by any edit: resending the same text is
- * idempotent, and edited text is never mistaken for a case that the server already has.
+ * idempotent, and edited text is never mistaken for a case that the server already has. The limit
+ * of one waiting case prevents a second charge.
  */
 interface ComplaintDraft {
   values: ComplaintValues;
@@ -19,8 +20,8 @@ export interface TrialDraft {
   turnA: TurnAValues;
   /** Present from the handover on. */
   turnB?: TurnBValues;
-  /** As in `ComplaintDraft`. */
-  caseId?: string;
+  /** Fixed for the whole trial, so that no resend is charged again. */
+  caseId: string;
 }
 
 /** Holds the title and name as well, so that the draft opens offline. */

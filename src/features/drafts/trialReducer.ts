@@ -12,27 +12,30 @@ export type TrialAction =
   | { type: 'turnAFinished'; values: TurnAValues }
   | { type: 'turnBStarted' }
   | { type: 'turnBEdited'; values: TurnBValues }
-  | { type: 'sendStarted'; caseId: string };
+  | { type: 'turnBDiscarded' };
 
-/** A trial that is past Turn A resumes at the handover, where neither person's text is shown. */
+/** A trial that is past Turn A resumes at the handover. */
 export function createTrialState(draft: TrialDraft): TrialState {
   return { step: draft.turnB ? 'handover' : 'turnA', draft };
+}
+
+function createHandoverState(draft: TrialDraft): TrialState {
+  const turnB = { name: draft.turnA.partnerName, ...EMPTY_STATEMENT };
+  return { step: 'handover', draft: { ...draft, turnB } };
 }
 
 /** No action leads back to `turnA`. */
 export function reduceTrial({ step, draft }: TrialState, action: TrialAction): TrialState {
   switch (action.type) {
     case 'turnAEdited':
-      return step === 'turnA' ? { step, draft: { turnA: action.values } } : { step, draft };
-    case 'turnAFinished': {
-      const turnB = { name: action.values.partnerName, ...EMPTY_STATEMENT };
-      return { step: 'handover', draft: { turnA: action.values, turnB } };
-    }
+      return { step, draft: { ...draft, turnA: action.values } };
+    case 'turnAFinished':
+      return createHandoverState({ ...draft, turnA: action.values });
     case 'turnBStarted':
       return { step: 'turnB', draft };
     case 'turnBEdited':
-      return { step, draft: { turnA: draft.turnA, turnB: action.values } };
-    case 'sendStarted':
-      return { step, draft: { ...draft, caseId: action.caseId } };
+      return { step, draft: { ...draft, turnB: action.values } };
+    case 'turnBDiscarded':
+      return createHandoverState(draft);
   }
 }

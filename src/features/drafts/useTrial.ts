@@ -1,42 +1,38 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useAccountStorage } from '@/features/account/AccountStorageContext';
 import { useProfile } from '@/features/account/useProfile';
 import { EMPTY_STATEMENT, hasWrittenText } from '@/features/statements/schemas';
+import { useServices } from '@/services/ServicesContext';
 
 import { TRIAL_DRAFT_KEY } from './drafts';
-import { createTrialState, reduceTrial, type TrialAction, type TrialState } from './trialReducer';
+import { createTrialState, reduceTrial, type TrialAction } from './trialReducer';
 
-/** Saves the trial on every action. `state` updates only with the step, so typing renders nothing. */
+/**
+ * The one-phone trial. Storage holds the current draft, and the returned `draft` is its value at
+ * the start of `step`, so that typing re-renders nothing.
+ */
 export function useTrial() {
+  const { createUuid } = useServices();
   const storage = useAccountStorage();
   const profile = useProfile();
-  const [state, setState] = useState(() =>
-    createTrialState(
-      storage.get(TRIAL_DRAFT_KEY) ?? {
-        turnA: {
-          name: profile?.displayName ?? '',
-          partnerName: profile?.partner?.displayName ?? '',
-          title: '',
-          ...EMPTY_STATEMENT,
-        },
-      },
-    ),
-  );
-  const latestStateRef = useRef(state);
+  const [{ step, draft }, setState] = useState(() => {
+    const names = {
+      name: profile?.displayName ?? '',
+      partnerName: profile?.partner?.displayName ?? '',
+    };
+    const emptyDraft = { caseId: createUuid(), turnA: { ...names, title: '', ...EMPTY_STATEMENT } };
+    return createTrialState(storage.get(TRIAL_DRAFT_KEY) ?? emptyDraft);
+  });
+
+  const removeTrial = () => storage.remove(TRIAL_DRAFT_KEY);
 
   function dispatchTrial(action: TrialAction): void {
-    const nextState = reduceTrial(latestStateRef.current, action);
-    latestStateRef.current = nextState;
+    const nextState = reduceTrial({ step, draft: storage.get(TRIAL_DRAFT_KEY) ?? draft }, action);
     if (hasWrittenText(nextState.draft.turnA)) storage.set(TRIAL_DRAFT_KEY, nextState.draft);
-    else storage.remove(TRIAL_DRAFT_KEY);
-    if (nextState.step !== state.step) setState(nextState);
+    else removeTrial();
+    if (nextState.step !== step) setState(nextState);
   }
 
-  return {
-    state,
-    dispatchTrial,
-    getLatestState: (): TrialState => latestStateRef.current,
-    removeTrial: () => storage.remove(TRIAL_DRAFT_KEY),
-  };
+  return { step, draft, dispatchTrial, removeTrial };
 }

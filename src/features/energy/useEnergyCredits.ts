@@ -4,6 +4,7 @@ import { api } from '@/api/api';
 import { isRetryableError } from '@/api/errors';
 import { useAccountStorage } from '@/features/account/AccountStorageContext';
 import type { StorageKey } from '@/services/ScopedStorage';
+import { useServices } from '@/services/ServicesContext';
 
 export const COFFEE_PRODUCT_ID = 'coffee';
 
@@ -21,6 +22,7 @@ const PENDING_CREDITS_KEY: StorageKey<EnergyCredit[]> = { name: 'pendingEnergyCr
  */
 export function useCreditSubmission(): (credit: EnergyCredit) => Promise<void> {
   const storage = useAccountStorage();
+  const { billing } = useServices();
   const [claimAdReward] = api.useClaimAdRewardMutation();
   const [redeemPurchase] = api.useRedeemPurchaseMutation();
 
@@ -38,18 +40,25 @@ export function useCreditSubmission(): (credit: EnergyCredit) => Promise<void> {
       storage.set(PENDING_CREDITS_KEY, getOtherCredits());
     }
     await request.unwrap();
+    if (credit.type === 'purchase') await billing?.finishTransaction(credit.id);
   };
 }
 
-/** Resubmits stored credits whenever the balance loads: at start, on reconnect and after a charge. */
+/** Resubmits pending credits whenever the balance loads: at start, on reconnect and after a charge. */
 export function usePendingCreditRetry(): void {
   const storage = useAccountStorage();
+  const { billing } = useServices();
   const submitCredit = useCreditSubmission();
   const { fulfilledTimeStamp } = api.useGetEnergyQuery();
 
-  const submitPendingCredits = useEffectEvent(() =>
-    Promise.allSettled((storage.get(PENDING_CREDITS_KEY) ?? []).map(submitCredit)),
-  );
+  const submitPendingCredits = useEffectEvent(async () => {
+    const unfinishedIds = (await billing?.listUnfinishedTransactions().catch(() => [])) ?? [];
+    const storedCredits = storage.get(PENDING_CREDITS_KEY) ?? [];
+    const interruptedCredits = unfinishedIds
+      .filter((id) => !storedCredits.some((credit) => credit.id === id))
+      .map((id): EnergyCredit => ({ type: 'purchase', id }));
+    await Promise.allSettled([...storedCredits, ...interruptedCredits].map(submitCredit));
+  });
   useEffect(() => {
     if (fulfilledTimeStamp !== undefined) void submitPendingCredits();
   }, [fulfilledTimeStamp]);

@@ -1,14 +1,16 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { getErrorCode, getErrorMessage, isRetryableError } from '@/api/errors';
-import type { BannerProps } from '@/components/Banner';
+import { getErrorCode, isRetryableError } from '@/api/errors';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/services/ServicesContext';
 
 import { COFFEE_PRODUCT_ID, useCreditSubmission } from './useEnergyCredits';
 
-export type OfferType = 'ad' | 'coffee';
+type OfferType = 'ad' | 'coffee';
+
+export type OfferOutcome =
+  | `ad.${'credited' | 'pending' | 'refused' | 'dismissed' | 'failed'}`
+  | `coffee.${'credited' | 'pending' | 'deferred' | 'refused' | 'cancelled' | 'failed'}`;
 
 /** The store's price, or undefined while it loads or if the store does not answer. */
 export function useCoffeePrice(): string | undefined {
@@ -20,61 +22,44 @@ export function useCoffeePrice(): string | undefined {
   return price;
 }
 
-/** Runs one ad or purchase at a time, and describes its outcome in `notice`. */
+function getPurchaseOutcome(error: unknown): OfferOutcome {
+  const code = getErrorCode(error);
+  if (code === 'purchase_rejected') return 'coffee.refused';
+  return code === 'energy_cap_reached' ? 'coffee.deferred' : 'coffee.pending';
+}
+
+/** Runs one ad or purchase at a time, and keeps the latest outcome. */
 export function useEnergyOffers() {
-  const { t } = useTranslation('energy');
   const { adProvider, billing, createUuid } = useServices();
   const submitCredit = useCreditSubmission();
-  const [notice, setNotice] = useState<BannerProps>();
+  const [outcome, setOutcome] = useState<OfferOutcome>();
   const [latestOffer, setLatestOffer] = useState<OfferType>();
 
-  const createSuccess = (message: string): BannerProps => ({
-    icon: 'flash',
-    tone: 'partner',
-    message,
-  });
-  const createInfo = (message: string): BannerProps => ({
-    icon: 'information-circle-outline',
-    tone: 'primary',
-    message,
-  });
-  const createFailure = (message: string): BannerProps => ({
-    icon: 'alert-circle-outline',
-    tone: 'error',
-    message,
-  });
-
-  async function watchAd(): Promise<BannerProps> {
-    const outcome = await adProvider?.showRewarded().catch(() => 'error');
-    if (outcome === 'dismissed') return createInfo(t('ad.dismissed'));
-    if (outcome !== 'completed') return createFailure(t('ad.failed'));
+  async function watchAd(): Promise<OfferOutcome> {
+    const result = await adProvider?.showRewarded();
+    if (result !== 'completed') return result === 'dismissed' ? 'ad.dismissed' : 'ad.failed';
     return submitCredit({ type: 'ad', id: createUuid() }).then(
-      () => createSuccess(t('ad.credited')),
-      (error) =>
-        isRetryableError(error)
-          ? createInfo(t('ad.pending'))
-          : createFailure(getErrorMessage(error)),
+      () => 'ad.credited',
+      (error) => (isRetryableError(error) ? 'ad.pending' : 'ad.refused'),
     );
   }
 
-  async function buyCoffee(): Promise<BannerProps> {
-    const transactionId = await billing?.buy(COFFEE_PRODUCT_ID).catch(() => undefined);
-    if (transactionId === null) return createInfo(t('coffee.cancelled'));
-    if (transactionId === undefined) return createFailure(t('coffee.failed'));
-    return submitCredit({ type: 'purchase', id: transactionId }).then(
-      () => createSuccess(t('coffee.credited')),
-      (error) =>
-        createInfo(
-          t(getErrorCode(error) === 'energy_cap_reached' ? 'coffee.deferred' : 'coffee.pending'),
-        ),
-    );
+  async function buyCoffee(): Promise<OfferOutcome> {
+    const id = await billing?.buy(COFFEE_PRODUCT_ID);
+    if (!id) return 'coffee.cancelled';
+    return submitCredit({ type: 'purchase', id }).then(() => 'coffee.credited', getPurchaseOutcome);
   }
 
-  const offer = useAsyncAction(async (type: OfferType) => {
+  const offer = useAsyncAction((type: OfferType) => {
     setLatestOffer(type);
-    setNotice(undefined);
-    setNotice(await (type === 'ad' ? watchAd() : buyCoffee()));
+    setOutcome(undefined);
+    const runOffer = type === 'ad' ? watchAd : buyCoffee;
+    return runOffer().then(setOutcome, () => setOutcome(`${type}.failed`));
   });
 
-  return { startOffer: offer.run, pendingOffer: offer.isPending ? latestOffer : undefined, notice };
+  return {
+    startOffer: offer.run,
+    pendingOffer: offer.isPending ? latestOffer : undefined,
+    outcome,
+  };
 }

@@ -12,15 +12,15 @@ export function NotificationsDeniedBanner() {
   const { t } = useTranslation('notifications');
   const profile = useProfile();
   const { permission } = useNotificationPermission();
-  const opening = useAsyncAction(openSettings);
+  const openAction = useAsyncAction(openSettings);
 
   if (permission !== 'denied' || !profile?.pushEnabled) return null;
   return (
     <Banner
       icon="notifications-off-outline"
       tone="primary"
-      message={t(opening.error === undefined ? 'denied' : 'settingsFailed')}
-      action={{ label: t('turnOn'), onPress: opening.run }}
+      message={t(openAction.error === undefined ? 'denied' : 'settingsFailed')}
+      action={{ label: t('turnOn'), onPress: openAction.run }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { ReconnectingSocket } from '@/api/ReconnectingSocket';
+import { getTokenManager } from '@/features/auth/session';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useServices } from '@/services/ServicesContext';
@@ -29,7 +30,7 @@ export function useSocket<Message>(path: string, onMessage: (message: Message) =
     if (!isEnabled) return;
     const socket = new ReconnectingSocket<Message>({
       url: apiUrl.replace(/^http/, 'ws') + path,
-      tokenManager: dispatch((_dispatch, _getState, { tokenManager }) => tokenManager),
+      tokenManager: dispatch(getTokenManager()),
       onMessage: (message) => handleMessage(message),
       onDisconnect: () => setIsConnected(false),
     });

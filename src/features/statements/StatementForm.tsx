@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type DefaultValues, FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -9,15 +9,17 @@ import { TEXT_LIMITS } from '@/api/text';
 import type { BannerProps } from '@/components/Banner';
 import { FormField } from '@/components/FormField';
 import { Screen } from '@/components/Screen';
-import { Row } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
+import { ConcealedField } from './ConcealedField';
 import { HelpButton } from './HelpButton';
 import { PrivateNoteField } from './PrivateNoteField';
 import { getWrittenTexts, type WrittenValues } from './schemas';
 import { SubmitFooter } from './SubmitFooter';
 import { SupportDialog } from './SupportDialog';
+import { useFormChanges } from './useFormChanges';
 import { useSafetyCheck } from './useSafetyCheck';
 
 interface StatementFormProps<Values extends WrittenValues> {
@@ -29,6 +31,8 @@ interface StatementFormProps<Values extends WrittenValues> {
   submitLabel: string;
   hasEnergyCost?: boolean;
   canSubmitOffline?: boolean;
+  /** Hides a statement restored from a draft, as the note always is. */
+  isStatementConcealed?: boolean;
   /** Disables submission and states why. */
   blocker?: BannerProps;
   /** Rendered above the statement field. */
@@ -49,6 +53,7 @@ export function StatementForm<Values extends WrittenValues>({
   submitLabel,
   hasEnergyCost = false,
   canSubmitOffline = false,
+  isStatementConcealed = false,
   blocker,
   children,
   secondaryActions,
@@ -62,27 +67,14 @@ export function StatementForm<Values extends WrittenValues>({
   const [isSupportVisible, setIsSupportVisible] = useState(false);
   const form = useForm<Values, unknown, Values>({ resolver: zodResolver(schema), defaultValues });
 
-  // A subscription, because watching the values would re-render the screen on each keystroke.
-  const handleChange = useEffectEvent(onChange);
-  useEffect(() => {
-    let previousJson = JSON.stringify(form.getValues());
-    return form.subscribe({
-      formState: { values: true },
-      callback: ({ values }) => {
-        // The callback also runs when a field registers, which must not count as an edit.
-        const json = JSON.stringify(values);
-        if (json !== previousJson) handleChange({ ...values });
-        previousJson = json;
-      },
-    });
-  }, [form]);
+  useFormChanges(form, onChange);
 
   const submission = useAsyncAction(({ isSafetyChecked }: { isSafetyChecked: boolean }) =>
     form.handleSubmit(async (values) => {
       Keyboard.dismiss();
-      if (!isSafetyChecked && (await checkSafety(getWrittenTexts(values))))
-        setIsSupportVisible(true);
-      else await onSubmit(values);
+      const result = isSafetyChecked ? 'passed' : await checkSafety(getWrittenTexts(values));
+      if (result === 'supportSuggested') setIsSupportVisible(true);
+      if (result === 'passed') await onSubmit(values);
     })(),
   );
 
@@ -95,6 +87,8 @@ export function StatementForm<Values extends WrittenValues>({
     name: readerName,
     context: readerName === undefined ? 'unnamed' : undefined,
   } as const;
+
+  const StatementField = isStatementConcealed ? ConcealedField : FormField;
 
   const footer = (
     <SubmitFooter
@@ -111,20 +105,22 @@ export function StatementForm<Values extends WrittenValues>({
   return (
     <FormProvider {...form}>
       <Screen title={title} headerAction={<HelpButton />} footer={footer}>
-        {children}
-        <FormField
-          name="statement"
-          label={t('statement.label')}
-          labelSuffix={t('statement.audience', audience)}
-          limits={TEXT_LIMITS.statement}
-          minHeight={170}
-          placeholder={t('statement.placeholder')}
-          autoComplete="off"
-        />
-        <PrivateNoteField hint={t('note.hint', audience)} />
-        <Row justify="center" style={{ flexWrap: 'wrap' }}>
-          {secondaryActions}
-        </Row>
+        <Column gap="md" style={{ pointerEvents: submission.isPending ? 'none' : 'auto' }}>
+          {children}
+          <StatementField
+            name="statement"
+            label={t('statement.label')}
+            labelSuffix={t('statement.audience', audience)}
+            limits={TEXT_LIMITS.statement}
+            minHeight={170}
+            placeholder={t('statement.placeholder')}
+            autoComplete="off"
+          />
+          <PrivateNoteField hint={t('note.hint', audience)} />
+          <Row justify="center" style={{ flexWrap: 'wrap' }}>
+            {secondaryActions}
+          </Row>
+        </Column>
       </Screen>
       <SupportDialog
         isVisible={isSupportVisible}

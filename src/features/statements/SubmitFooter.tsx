@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { ZodType } from 'zod';
 
 import { AppText } from '@/components/AppText';
@@ -9,6 +10,7 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { IconLabel } from '@/components/IconLabel';
 import { Column } from '@/components/Stack';
 import { EnergyCost } from '@/features/energy/EnergyCost';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 type FieldName = 'name' | 'partnerName' | 'title' | 'statement' | 'privateNote';
 
@@ -38,6 +40,9 @@ export function SubmitFooter({
     compute: (values) =>
       (schema.safeParse(values).error?.issues[0]?.path[0] ?? null) as FieldName | null,
   });
+  // With large text or a small screen, the status and the keyboard would cover the field.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isStatusHidden = useIsCompactLayout() && isKeyboardVisible;
   const isBlocked = blocker !== undefined && !isPending;
 
   function renderStatus() {
@@ -64,7 +69,7 @@ export function SubmitFooter({
 
   return (
     <>
-      {renderStatus()}
+      {!isStatusHidden && renderStatus()}
       <Button
         label={label}
         accessory={hasEnergyCost && <EnergyCost />}

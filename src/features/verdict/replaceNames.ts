@@ -7,11 +7,11 @@ function escapeRegExp(text: string): string {
 
 /** Replaces each key of `aliases` that occurs in `text` as a whole word, in any letter case. */
 export function replaceNames(text: string, aliases: Map<string, string>): string {
-  const entries = [...aliases].sort(([first], [second]) => second.length - first.length);
-  const alternatives = entries.map(([name]) => `(${escapeRegExp(name)})`).join('|');
+  const names = [...aliases.keys()].sort((first, second) => second.length - first.length);
+  const alternatives = names.map(escapeRegExp).join('|');
   const pattern = new RegExp(`(?<!${CASED_LETTER})(?:${alternatives})(?!${CASED_LETTER})`, 'giu');
-  return text.replace(
-    pattern,
-    (match, ...groups: unknown[]) => entries[groups.findIndex(Boolean)]?.[1] ?? match,
+  const aliasesByLowerCase = new Map(
+    [...aliases].map(([name, alias]) => [name.toLowerCase(), alias]),
   );
+  return text.replace(pattern, (name) => aliasesByLowerCase.get(name.toLowerCase()) ?? '');
 }

@@ -75,7 +75,7 @@ export function AgeScreen({ navigation }: ScreenProps<'Age'>) {
         placeholder={t('age.placeholder')}
         hint={t('age.hint')}
         inputMode="numeric"
-        autoComplete="birthdate-year"
+        autoComplete="off"
         autoFocus
         onSubmitEditing={submission.run}
       />

@@ -5,6 +5,7 @@ import { CasePlaceholder } from '@/features/cases/CasePlaceholder';
 import { isReplyExpected } from '@/features/cases/caseStatus';
 import { useCaseSubscription } from '@/features/cases/useCaseSubscription';
 import { useMarkCaseRead } from '@/features/cases/useMarkCaseRead';
+import { useReplaceScreen } from '@/features/cases/useReplaceScreen';
 import { useNotificationSuppression } from '@/features/notifications/visibleCase';
 import type { ScreenProps } from '@/navigation/RootStack';
 
@@ -15,9 +16,10 @@ import { UnscoredView } from './components/UnscoredView';
 import { VerdictView } from './components/VerdictView';
 import { WaitingView } from './components/WaitingView';
 
-export function CaseScreen({ navigation, route }: ScreenProps<'Case'>) {
+export function CaseScreen({ route }: ScreenProps<'Case'>) {
   const { caseId } = route.params;
   const { t } = useTranslation('cases');
+  const replaceScreen = useReplaceScreen();
   const caseQuery = useCaseSubscription(caseId);
   const { currentData: caseDetail } = caseQuery;
   const needsReply = caseDetail !== undefined && isReplyExpected(caseDetail);
@@ -25,8 +27,8 @@ export function CaseScreen({ navigation, route }: ScreenProps<'Case'>) {
   useNotificationSuppression(caseId);
 
   useEffect(() => {
-    if (needsReply) navigation.replace('Respond', { caseId });
-  }, [needsReply, navigation, caseId]);
+    if (needsReply) replaceScreen('Respond', caseId);
+  }, [needsReply, replaceScreen, caseId]);
 
   if (!caseDetail || needsReply) return <CasePlaceholder title={t('title')} query={caseQuery} />;
   switch (caseDetail.status) {

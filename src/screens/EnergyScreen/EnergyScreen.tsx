@@ -12,11 +12,11 @@ import { formatCountdown } from '@/i18n/time';
 
 import { OfferList } from './components/OfferList';
 
-const MOODS = { empty: 'sleeping', low: 'idle', rested: 'idle', extra: 'ruling' } as const;
+const MOODS = { empty: 'sleeping', low: 'idle', full: 'idle', extra: 'ruling' } as const;
 
 function getEnergyLevel(balance: number): keyof typeof MOODS {
   if (balance === 0) return 'empty';
-  if (balance === DAILY_ENERGY) return 'rested';
+  if (balance === DAILY_ENERGY) return 'full';
   return balance < DAILY_ENERGY ? 'low' : 'extra';
 }
 

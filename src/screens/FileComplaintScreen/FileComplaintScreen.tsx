@@ -30,7 +30,7 @@ export function FileComplaintScreen({ navigation }: ScreenProps<'FileComplaint'>
   const waitingCase = useOpenCasesQuery().data?.items.find(
     ({ status }) => status === 'awaitingReply',
   );
-  const createCase = useCaseCreation((caseId) => navigation.replace('Case', { caseId }));
+  const createCase = useCaseCreation();
   const [defaultValues] = useState(
     () => storage.get(COMPLAINT_DRAFT_KEY)?.values ?? { title: '', ...EMPTY_STATEMENT },
   );
@@ -49,7 +49,7 @@ export function FileComplaintScreen({ navigation }: ScreenProps<'FileComplaint'>
   async function sendComplaint(values: ComplaintValues) {
     const caseId = storage.get(COMPLAINT_DRAFT_KEY)?.caseId ?? createUuid();
     storage.set(COMPLAINT_DRAFT_KEY, { values, caseId });
-    await createCase({ id: caseId, mode: 'remote', ...values }).unwrap();
+    await createCase({ id: caseId, mode: 'remote', ...values });
     storage.remove(COMPLAINT_DRAFT_KEY);
   }
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
+import { CardGroup } from '@/components/CardGroup';
 import { IconLabel } from '@/components/IconLabel';
 import { MascotPortrait } from '@/components/MascotPortrait';
 import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
 import { Column, Row } from '@/components/Stack';
 
 import { HelplineCard } from './components/HelplineCard';
@@ -42,11 +42,11 @@ export function HelpScreen() {
         }
       />
       {region && (
-        <Section title={t('regionSection')}>
+        <CardGroup title={t('regionSection')}>
           {region.helplines.map((helpline) => (
             <HelplineCard key={helpline.name} helpline={helpline} />
           ))}
-        </Section>
+        </CardGroup>
       )}
       <Card gap="xs">
         <IconLabel icon="eye-outline" label={t('sharedPhoneTitle')} color="energy" />
@@ -54,11 +54,11 @@ export function HelpScreen() {
           {t('sharedPhoneMessage')}
         </AppText>
       </Card>
-      <Section title={t(region ? 'otherRegionsSection' : 'worldwideSection')}>
+      <CardGroup title={t(region ? 'otherRegionsSection' : 'worldwideSection')}>
         {WORLDWIDE_DIRECTORIES.map((helpline) => (
           <HelplineCard key={helpline.name} helpline={helpline} />
         ))}
-      </Section>
+      </CardGroup>
     </Screen>
   );
 }

@@ -5,7 +5,6 @@ import { useCaseCreation } from '@/features/cases/useCaseCreation';
 import { useTrial } from '@/features/drafts/useTrial';
 import { hasWrittenText, type TurnBValues } from '@/features/statements/schemas';
 import type { ScreenProps } from '@/navigation/RootStack';
-import { useServices } from '@/services/ServicesContext';
 
 import { HandoverView } from './components/HandoverView';
 import { NoEnergyView } from './components/NoEnergyView';
@@ -13,12 +12,11 @@ import { TurnAForm } from './components/TurnAForm';
 import { TurnBForm } from './components/TurnBForm';
 
 export function OnePhoneTrialScreen({ navigation }: ScreenProps<'OnePhoneTrial'>) {
-  const { createUuid } = useServices();
-  const { state, dispatchTrial, getLatestState, removeTrial } = useTrial();
+  const { step, draft, dispatchTrial, removeTrial } = useTrial();
   const { data: energy } = api.useGetEnergyQuery();
-  const createCase = useCaseCreation((caseId) => navigation.replace('Case', { caseId }));
-  const [hasStarted, setHasStarted] = useState(() => hasWrittenText(state.draft.turnA));
-  const { turnA, turnB } = state.draft;
+  const createCase = useCaseCreation();
+  const [hasStarted, setHasStarted] = useState(() => hasWrittenText(draft.turnA));
+  const { caseId, turnA, turnB } = draft;
 
   function cancelTrial() {
     removeTrial();
@@ -26,11 +24,9 @@ export function OnePhoneTrialScreen({ navigation }: ScreenProps<'OnePhoneTrial'>
   }
 
   async function sendTrial(sideB: TurnBValues) {
-    const caseId = getLatestState().draft.caseId ?? createUuid();
-    dispatchTrial({ type: 'sendStarted', caseId });
     const { title, name, statement, privateNote } = turnA;
     const sideA = { name, statement, privateNote };
-    await createCase({ id: caseId, mode: 'onePhone', title, sides: [sideA, sideB] }).unwrap();
+    await createCase({ id: caseId, mode: 'onePhone', title, sides: [sideA, sideB] });
     removeTrial();
   }
 
@@ -50,7 +46,7 @@ export function OnePhoneTrialScreen({ navigation }: ScreenProps<'OnePhoneTrial'>
       />
     );
   }
-  if (state.step === 'handover') {
+  if (step === 'handover') {
     return (
       <HandoverView
         nameA={turnA.name}
@@ -67,6 +63,7 @@ export function OnePhoneTrialScreen({ navigation }: ScreenProps<'OnePhoneTrial'>
       defaultValues={turnB}
       onChange={(values) => dispatchTrial({ type: 'turnBEdited', values })}
       onSubmit={sendTrial}
+      onDiscard={() => dispatchTrial({ type: 'turnBDiscarded' })}
       onCancel={cancelTrial}
     />
   );

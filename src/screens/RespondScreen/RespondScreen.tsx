@@ -6,10 +6,12 @@ import { getErrorCode } from '@/api/errors';
 import type { CaseDetail } from '@/api/generated';
 import type { BannerProps } from '@/components/Banner';
 import { ConfirmButton } from '@/components/ConfirmButton';
+import { showToast } from '@/components/showToast';
 import { useAccountStorage } from '@/features/account/AccountStorageContext';
 import { CasePlaceholder } from '@/features/cases/CasePlaceholder';
 import { hasReply } from '@/features/cases/caseStatus';
 import { useCaseSubscription } from '@/features/cases/useCaseSubscription';
+import { useReplaceScreen } from '@/features/cases/useReplaceScreen';
 import { getReplyDraft, removeReplyDraft, saveReplyDraft } from '@/features/drafts/drafts';
 import { ComplaintCard } from '@/features/statements/ComplaintCard';
 import { DiscardDraftButton } from '@/features/statements/DiscardDraftButton';
@@ -33,8 +35,9 @@ export function RespondScreen({ navigation, route }: ScreenProps<'Respond'>) {
   const { caseId } = route.params;
   const { t } = useTranslation('writing');
   const storage = useAccountStorage();
+  const replaceScreen = useReplaceScreen();
   const caseQuery = useCaseSubscription(caseId);
-  const [replyToCase] = api.useReplyToCaseMutation();
+  const [replyToCase, { isError: hasSendFailed }] = api.useReplyToCaseMutation();
   const [withdrawCase] = api.useWithdrawCaseMutation();
   const [restoredDraft] = useState(() => getReplyDraft(storage, caseId));
   const { data: caseDetail } = caseQuery;
@@ -45,8 +48,12 @@ export function RespondScreen({ navigation, route }: ScreenProps<'Respond'>) {
     if (isAnswered || closureReason === 'respondent') removeReplyDraft(storage, caseId);
     // A case that closes while there is unsent text stays on this screen, with the reason.
     const isFinished = isAnswered || closureReason !== undefined;
-    if (isFinished && !getReplyDraft(storage, caseId)) navigation.replace('Case', { caseId });
-  }, [isAnswered, closureReason, storage, caseId, navigation]);
+    if (isFinished && !getReplyDraft(storage, caseId)) replaceScreen('Case', caseId);
+  }, [isAnswered, closureReason, storage, caseId, replaceScreen]);
+
+  useEffect(() => {
+    if (isAnswered && hasSendFailed) showToast('info', t('earlierAttemptArrived'));
+  }, [isAnswered, hasSendFailed, t]);
 
   const title = caseDetail?.title ?? restoredDraft?.title;
   const name = caseDetail?.nameA ?? restoredDraft?.complainantName;
@@ -59,6 +66,13 @@ export function RespondScreen({ navigation, route }: ScreenProps<'Respond'>) {
       saveReplyDraft(storage, caseId, { values, title, complainantName: name });
     else removeReplyDraft(storage, caseId);
   };
+
+  async function sendReply(statementRequest: StatementValues) {
+    // The server would answer a repeated reply with the first text, without saying so.
+    const latestCase = hasSendFailed ? (await caseQuery.refetch()).data : undefined;
+    if (latestCase && hasReply(latestCase.status)) return;
+    await replyToCase({ caseId, statementRequest }).unwrap();
+  }
 
   function discardDraft() {
     removeReplyDraft(storage, caseId);
@@ -99,7 +113,7 @@ export function RespondScreen({ navigation, route }: ScreenProps<'Respond'>) {
       blocker={blocker}
       secondaryActions={secondaryActions}
       onChange={saveDraft}
-      onSubmit={(statementRequest) => replyToCase({ caseId, statementRequest }).unwrap()}
+      onSubmit={sendReply}
       onDiscard={discardDraft}
     >
       <ComplaintCard name={name} tone="partner" title={title} />

@@ -6,7 +6,7 @@ import { ActionCard } from '@/components/ActionCard';
 import { FormField } from '@/components/FormField';
 import { FormScreen } from '@/components/FormScreen';
 import { MascotPrompt } from '@/components/MascotPrompt';
-import { getDeviceTimeZone } from '@/features/account/useProfile';
+import { getDeviceTimeZone } from '@/features/account/timeZone';
 import { EmailField } from '@/features/auth/EmailField';
 import { NewPasswordField } from '@/features/auth/NewPasswordField';
 import { signUpSchema } from '@/features/auth/schemas';

@@ -9,7 +9,10 @@ const CASE_ID = '3f2c1a9e-7b4d-4e0a-9c11-5d6e7f8a9b0c';
 
 it.each([
   ['complaintDraft', `{"values":{"title":"Stored",${VALUES}}}`],
-  ['trialDraft', `{"turnA":{"name":"Jamie","partnerName":"Riley","title":"Stored",${VALUES}}}`],
+  [
+    'trialDraft',
+    `{"caseId":"${CASE_ID}","turnA":{"name":"Jamie","partnerName":"Riley","title":"Stored",${VALUES}}}`,
+  ],
   [
     'replyDrafts',
     `{"${CASE_ID}":{"values":{${VALUES}},"title":"Stored","complainantName":"Riley"}}`,

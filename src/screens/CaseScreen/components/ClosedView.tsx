@@ -23,7 +23,7 @@ export function ClosedView({ caseDetail }: { caseDetail: CaseDetail }) {
   return (
     <StatusView
       mood={mood}
-      caseTitle={caseDetail.title}
+      caseDetail={caseDetail}
       status={{ label: t(`closed.${reason}.status`), icon, tone }}
       actions={
         <>

@@ -21,7 +21,7 @@ export function FailedView({ caseDetail }: { caseDetail: CaseDetail }) {
   const now = useNow();
   const energyBlocker = useEnergyBlocker();
   const [retryCase] = api.useRetryCaseMutation();
-  const { id, title, canRetry, viewerSide, nameA, expiresAt } = caseDetail;
+  const { id, canRetry, viewerSide, nameA, expiresAt } = caseDetail;
   const retry = useAsyncAction(() => retryCase(id).unwrap());
 
   function getMessage(): string {
@@ -50,7 +50,7 @@ export function FailedView({ caseDetail }: { caseDetail: CaseDetail }) {
   return (
     <StatusView
       mood="confused"
-      caseTitle={title}
+      caseDetail={caseDetail}
       status={{ label: t('failed.status'), icon: 'alert-circle-outline', tone: 'error' }}
       actions={
         <>

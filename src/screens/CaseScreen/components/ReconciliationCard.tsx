@@ -74,8 +74,8 @@ export function ReconciliationCard({
           />
         )
       )}
-      <ErrorBanner error={reconciliation.error} />
-      {caseDetail.canReconcile && !viewer.isReady && (
+      {caseDetail.canReconcile && <ErrorBanner error={reconciliation.error} />}
+      {caseDetail.canReconcile && (
         <Button
           label={t(`reconcile.${caseDetail.mode}`)}
           isPending={reconciliation.isPending}

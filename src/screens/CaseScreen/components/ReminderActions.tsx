@@ -45,7 +45,8 @@ export function ReminderActions({ caseDetail, now, children }: ReminderActionsPr
       <AppText variant="caption" color="textSecondary" isCentered>
         {t('reminder.deliveryHint', { name })}
       </AppText>
-      <ErrorBanner error={reminder.error ?? linkShare.error} />
+      {unavailableLabel === undefined && <ErrorBanner error={reminder.error} />}
+      <ErrorBanner error={linkShare.error} />
       <Button
         label={unavailableLabel ?? t('reminder.send')}
         icon="notifications-outline"

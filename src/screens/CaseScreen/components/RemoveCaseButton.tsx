@@ -6,6 +6,12 @@ import type { CaseDetail } from '@/api/generated';
 import { ConfirmButton } from '@/components/ConfirmButton';
 import { showToast } from '@/components/showToast';
 
+function getRemovalEffect({ mode, canRetry, verdict }: CaseDetail) {
+  if (mode === 'onePhone') return 'onePhone';
+  if (canRetry) return 'retryable';
+  return verdict?.isScored ? 'scored' : 'unscored';
+}
+
 export function RemoveCaseButton({ caseDetail }: { caseDetail: CaseDetail }) {
   const { t } = useTranslation('cases');
   const navigation = useNavigation();
@@ -22,7 +28,7 @@ export function RemoveCaseButton({ caseDetail }: { caseDetail: CaseDetail }) {
       label={t('remove.button')}
       isCompact
       title={t('remove.title')}
-      message={t(`remove.${caseDetail.mode}`)}
+      message={t(`remove.${getRemovalEffect(caseDetail)}`)}
       confirmLabel={t('remove.confirm')}
       onConfirm={removeAndLeave}
     />

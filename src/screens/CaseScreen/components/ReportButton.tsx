@@ -34,7 +34,7 @@ export function ReportButton({ caseDetail }: { caseDetail: CaseDetail }) {
         onPress={() => setIsVisible(true)}
       />
       <Dialog
-        isVisible={isVisible}
+        isVisible={isVisible && !caseDetail.isReported}
         title={t('report.title')}
         message={t('report.message')}
         onClose={() => setIsVisible(false)}

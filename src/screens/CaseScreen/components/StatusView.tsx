@@ -1,21 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { CaseDetail } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import type { MascotMood } from '@/components/mascot/Mascot';
 import { MascotMessage } from '@/components/MascotMessage';
-import { OfflineBanner } from '@/components/OfflineBanner';
-import { Screen } from '@/components/Screen';
 import { Column, Spacer } from '@/components/Stack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing, type Tone } from '@/theme';
 
+import { CaseScreenLayout } from './CaseScreenLayout';
+
 interface StatusViewProps {
   mood: MascotMood;
-  caseTitle: string;
+  caseDetail: CaseDetail;
   status: { label: string; icon: IconName; tone: Tone };
   /** The content of the card below the status. */
   children: ReactNode;
@@ -23,21 +24,20 @@ interface StatusViewProps {
 }
 
 /** The layout of a case without a verdict: waiting, failed, withdrawn or expired. */
-export function StatusView({ mood, caseTitle, status, children, actions }: StatusViewProps) {
+export function StatusView({ mood, caseDetail, status, children, actions }: StatusViewProps) {
   const { t } = useTranslation('cases');
   useAnnouncement(status.label);
   return (
-    <Screen title={t('title')}>
-      <OfflineBanner />
+    <CaseScreenLayout caseId={caseDetail.id} title={t('title')}>
       <Column style={{ paddingVertical: spacing.sm }}>
-        <MascotMessage mood={mood} title={caseTitle} titleVariant="display">
+        <MascotMessage mood={mood} title={caseDetail.title} titleVariant="display">
           <Badge {...status} />
         </MascotMessage>
       </Column>
       <Card gap="lg">{children}</Card>
       <Spacer />
       <Column gap="sm">{actions}</Column>
-    </Screen>
+    </CaseScreenLayout>
   );
 }
 

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { CaseDetail, Verdict } from '@/api/generated';
 import { IconButton } from '@/components/IconButton';
-import { OfflineBanner } from '@/components/OfflineBanner';
-import { Screen } from '@/components/Screen';
 import { getParticipants } from '@/features/cases/participants';
 import { RevealSection } from '@/features/verdict/RevealSection';
 import { useVerdictReveal } from '@/features/verdict/useVerdictReveal';
@@ -13,6 +11,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useNow } from '@/hooks/useNow';
 import { formatDate } from '@/i18n/time';
 
+import { CaseScreenLayout } from './CaseScreenLayout';
 import { ParticipantCard } from './ParticipantCard';
 import { ReconciliationCard } from './ReconciliationCard';
 import { StatementList } from './StatementList';
@@ -36,8 +35,7 @@ export function VerdictView({ caseDetail, verdict }: { caseDetail: CaseDetail; v
   );
 
   return (
-    <Screen title={t('title')} headerAction={shareButton}>
-      <OfflineBanner />
+    <CaseScreenLayout caseId={caseDetail.id} title={t('title')} headerAction={shareButton}>
       <VerdictCard
         caption={t(`caption.${caseDetail.mode}`, { number: caseDetail.number, date })}
         title={caseDetail.title}
@@ -59,6 +57,6 @@ export function VerdictView({ caseDetail, verdict }: { caseDetail: CaseDetail; v
       </RevealSection>
       <StatementList participants={participants} />
       <VerdictFooter caseDetail={caseDetail} />
-    </Screen>
+    </CaseScreenLayout>
   );
 }

@@ -14,7 +14,7 @@ export function WaitingView({ caseDetail }: { caseDetail: CaseDetail }) {
   const { t } = useTranslation('cases');
   const now = useNow();
   const [withdrawCase] = api.useWithdrawCaseMutation();
-  const { id, title, nameB: name, createdAt, expiresAt } = caseDetail;
+  const { id, nameB: name, createdAt, expiresAt } = caseDetail;
   const timeLeft = expiresAt && formatTimeLeft(expiresAt, now);
 
   const actions = (
@@ -34,7 +34,7 @@ export function WaitingView({ caseDetail }: { caseDetail: CaseDetail }) {
   return (
     <StatusView
       mood="sleeping"
-      caseTitle={title}
+      caseDetail={caseDetail}
       status={{
         label: t('waiting.status', { name, timeLeft }),
         icon: 'time-outline',

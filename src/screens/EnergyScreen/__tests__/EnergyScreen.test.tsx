@@ -84,6 +84,16 @@ it.each([
   expect(await getBalance(user)).toBe(5);
 });
 
+it('credits a purchase that finished while the app was not running', async () => {
+  const user = await createUser();
+  const device = createDevice();
+  await device.billing.buy('coffee');
+
+  await renderApp({ user, device });
+
+  expect(await screen.findByRole('button', { name: /^Energy 8 of 20/ })).toBeOnTheScreen();
+});
+
 it('credits a purchase that met the cap once there is room', async () => {
   const { user, device } = await openEnergy({ balance: 15 });
   device.billing.buy = () => setEnergy(user, 18).then(() => `fake-${randomUUID()}`);

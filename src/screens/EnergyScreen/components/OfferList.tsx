@@ -3,19 +3,20 @@ import { useTranslation } from 'react-i18next';
 import type { Energy } from '@/api/generated';
 import { ActionCard } from '@/components/ActionCard';
 import { Badge } from '@/components/Badge';
-import { Banner } from '@/components/Banner';
 import { PawLoader } from '@/components/PawLoader';
 import { useCoffeePrice, useEnergyOffers } from '@/features/energy/useEnergyOffers';
 import { COFFEE_ENERGY, MAX_ENERGY } from '@/features/energy/useEnergyQuery';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useServices } from '@/services/ServicesContext';
 
+import { OutcomeBanner } from './OutcomeBanner';
+
 export function OfferList({ energy: { balance, remainingAdCount } }: { energy: Energy }) {
   const { t } = useTranslation('energy');
   const { adProvider, billing } = useServices();
   const isOffline = useIsOffline();
   const price = useCoffeePrice();
-  const { startOffer, pendingOffer, notice } = useEnergyOffers();
+  const { startOffer, pendingOffer, outcome } = useEnergyOffers();
 
   function getAdRestriction(): string | undefined {
     if (!adProvider) return t('unavailable');
@@ -37,7 +38,7 @@ export function OfferList({ energy: { balance, remainingAdCount } }: { energy: E
 
   return (
     <>
-      {notice && <Banner {...notice} />}
+      {outcome && <OutcomeBanner outcome={outcome} />}
       <ActionCard
         icon="play"
         tone="partner"

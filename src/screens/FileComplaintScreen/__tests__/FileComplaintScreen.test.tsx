@@ -1,8 +1,10 @@
 import { COMPLAINT_TEXT, createComplaint, createCouple, setEnergy } from '@test/factories';
 import { fillField, press } from '@test/interactions';
-import { dropResponses, failRequests, setIsOffline } from '@test/platform/network';
+import { dropResponses, failRequests, requestLog, setIsOffline } from '@test/platform/network';
 import { renderApp } from '@test/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { api } from '@/api/api';
 
 const SEND = 'Send and notify Riley';
 const DISCLOSURE = 'he hit me last night and i am scared to go home';
@@ -48,6 +50,18 @@ describe('sending', () => {
     await press(SEND);
 
     expect(await findWaitingView()).toBeOnTheScreen();
+  });
+
+  it('sends nothing when the user leaves during the safety check', async () => {
+    const { store } = await writeComplaint();
+
+    fireEvent.press(screen.getByRole('button', { name: SEND }));
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+    await waitFor(() => expect(requestLog).toContain('POST /safety-checks'));
+    await act(() => Promise.all(store.dispatch(api.util.getRunningMutationsThunk())));
+
+    expect(await screen.findByText('Unsent complaint')).toBeOnTheScreen();
+    expect(requestLog).not.toContain('POST /cases');
   });
 
   it('offers help before sending a disclosure', async () => {

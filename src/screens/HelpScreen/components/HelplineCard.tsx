@@ -16,7 +16,7 @@ export function HelplineCard({ helpline }: { helpline: Helpline }) {
   const contact = isCall ? helpline.phoneNumber : helpline.hostname;
   const url = isCall ? `tel:${contact.replace(/\D/g, '')}` : `https://${contact}`;
   const topic = t(`topics.${helpline.topic}`);
-  const opening = useAsyncAction(() => Linking.openURL(url));
+  const openAction = useAsyncAction(() => Linking.openURL(url));
 
   return (
     <>
@@ -27,7 +27,7 @@ export function HelplineCard({ helpline }: { helpline: Helpline }) {
           contact,
           topic,
         })}
-        onPress={opening.run}
+        onPress={openAction.run}
       >
         <Row gap="md">
           <IconTile
@@ -48,7 +48,7 @@ export function HelplineCard({ helpline }: { helpline: Helpline }) {
           </Column>
         </Row>
       </PressableCard>
-      {opening.error !== undefined && (
+      {openAction.error !== undefined && (
         <Banner
           icon="alert-circle-outline"
           tone="error"

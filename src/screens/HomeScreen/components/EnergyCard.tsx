@@ -43,7 +43,7 @@ export function EnergyCard({ energy, isError, now, onPress }: EnergyCardProps) {
   const status =
     balance < DAILY_ENERGY
       ? t('refillsIn', { countdown: formatCountdown(nextRefillAt, now) })
-      : t('fullyRested');
+      : t('full');
   const meterLabel = t('meterLabel', { balance, capacity: getMeterCapacity(balance) });
   return (
     <PressableCard

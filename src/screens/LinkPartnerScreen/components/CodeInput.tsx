@@ -37,7 +37,8 @@ export function CodeInput({ code, isInvalid, onChange, onSubmit }: CodeInputProp
         autoCorrect={false}
         keyboardType="ascii-capable"
         enterKeyHint="done"
-        caretHidden
+        // `caretHidden` would also suppress the Paste menu.
+        cursorColor="transparent"
         selectionColor="transparent"
         style={[StyleSheet.absoluteFill, styles.input]}
       />

@@ -1,10 +1,11 @@
 import { COMPLAINT_TEXT, createUser, REPLY_TEXT, setEnergy } from '@test/factories';
 import { fillField, press } from '@test/interactions';
-import { setIsOffline } from '@test/platform/network';
+import { dropResponses, failRequests, setIsOffline } from '@test/platform/network';
 import { renderApp } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
 
 const CONTINUE = 'I’m Sam, let me write';
+const DISCLOSURE = 'he hit me last night and i am scared to go home';
 
 async function writeTurnA(statement = COMPLAINT_TEXT) {
   const user = await createUser('Jamie');
@@ -24,16 +25,21 @@ async function reachHandover() {
   return context;
 }
 
+async function writeTurnB(statement = REPLY_TEXT) {
+  const context = await reachHandover();
+  await press(CONTINUE);
+  await fillField('Your side', statement);
+  return context;
+}
+
 function expectTurnAHidden() {
   expect(screen.queryByDisplayValue(COMPLAINT_TEXT, { includeHiddenElements: true })).toBeNull();
   expect(screen.queryByText(COMPLAINT_TEXT, { includeHiddenElements: true })).toBeNull();
 }
 
 it('judges two turns without a partner link', async () => {
-  await reachHandover();
+  await writeTurnB();
 
-  await press(CONTINUE);
-  await fillField('Your side', REPLY_TEXT);
   await press('Ask Judge Miso');
 
   expect(
@@ -58,16 +64,63 @@ it('resumes at the handover after going back from Turn B', async () => {
   expectTurnAHidden();
 });
 
-it('restores Turn B’s text after a restart', async () => {
-  const { restart } = await reachHandover();
-  await press(CONTINUE);
-  await fillField('Your side', REPLY_TEXT);
-
+async function restartDuringTurnB() {
+  const { restart } = await writeTurnB();
   await restart();
   await press('One-phone trial');
   await press(CONTINUE);
+  await screen.findByText(/Your side is saved/);
+}
 
-  expect(await screen.findByLabelText('Your side')).toHaveDisplayValue(REPLY_TEXT);
+it('never shows Turn B’s restored statement', async () => {
+  await restartDuringTurnB();
+
+  expect(screen.queryByDisplayValue(REPLY_TEXT)).toBeNull();
+});
+
+it('sends Turn B’s restored statement', async () => {
+  await restartDuringTurnB();
+
+  await press('Ask Judge Miso');
+  await press('What Sam said');
+
+  expect(screen.getByText(REPLY_TEXT)).toBeOnTheScreen();
+});
+
+it('charges once when Turn B is edited and resent after a lost response', async () => {
+  const { user } = await writeTurnB();
+  failRequests('GET /cases');
+  const restoreResponses = dropResponses('POST /cases');
+  await press('Ask Judge Miso');
+  await screen.findByRole('button', { name: 'Retry' });
+  restoreResponses();
+
+  await fillField('Your side', `${REPLY_TEXT} And another thing.`);
+  await press('Ask Judge Miso');
+  await screen.findByLabelText(/^Share of the fault/);
+
+  expect((await user.client.get('/energy')).data.balance).toBe(2);
+});
+
+it('replaces the form, not Help, when the case arrives behind Help', async () => {
+  await writeTurnB();
+
+  await press('Ask Judge Miso');
+  await press('Help');
+  await screen.findByLabelText(/^Share of the fault/, { includeHiddenElements: true });
+
+  expect(screen.queryByDisplayValue(REPLY_TEXT, { includeHiddenElements: true })).toBeNull();
+});
+
+it('keeps Turn A when Turn B is discarded from the offer of help', async () => {
+  await writeTurnB(DISCLOSURE);
+  await press('Ask Judge Miso');
+
+  await press('Discard what I wrote');
+  await press(CONTINUE);
+
+  expect(await screen.findByLabelText('Your side')).toHaveDisplayValue('');
+  expect(screen.getByText('The soaking pan')).toBeOnTheScreen();
 });
 
 it('tells the second writer about the AI model and the account', async () => {
@@ -99,7 +152,7 @@ it('finishes Turn A offline', async () => {
 });
 
 it('offers help at the end of Turn A, before the handover', async () => {
-  await writeTurnA('he hit me last night and i am scared to go home');
+  await writeTurnA(DISCLOSURE);
 
   await press('Seal my side');
 

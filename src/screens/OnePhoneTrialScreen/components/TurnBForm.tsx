@@ -17,6 +17,8 @@ interface TurnBFormProps {
   defaultValues: TurnBValues;
   onChange: (values: TurnBValues) => void;
   onSubmit: (values: TurnBValues) => Promise<void>;
+  /** Discards Turn B only. */
+  onDiscard: () => void;
   onCancel: () => void;
 }
 
@@ -34,7 +36,7 @@ export function TurnBForm({ title, nameA, onCancel, ...formProps }: TurnBFormPro
       hasEnergyCost
       blocker={energyBlocker}
       secondaryActions={<CancelTrialButton variant="dangerText" onCancel={onCancel} />}
-      onDiscard={onCancel}
+      isStatementConcealed
     >
       <StepIndicator step={3} />
       <ComplaintCard name={nameA} tone="viewer" title={title} />

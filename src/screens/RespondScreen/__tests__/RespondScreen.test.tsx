@@ -6,7 +6,8 @@ import {
   REPLY_TEXT,
 } from '@test/factories';
 import { fillField, press } from '@test/interactions';
-import { setIsOffline } from '@test/platform/network';
+import { setAppState } from '@test/platform/appState';
+import { dropResponses, failRequests, setIsOffline } from '@test/platform/network';
 import { renderApp } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
 
@@ -35,6 +36,22 @@ it('leads from the reply to the verdict, with the viewer first', async () => {
 
   expect(
     await screen.findByLabelText('Share of the fault: Riley 30%, Jamie 70%'),
+  ).toBeOnTheScreen();
+});
+
+it('says so when a reply that seemed to fail had arrived', async () => {
+  const { id } = await openRespond();
+  dropResponses(`POST /cases/${id}/reply`);
+  failRequests(`GET /cases/${id}`);
+  await fillField('Your side', REPLY_TEXT);
+  setAppState('background');
+
+  await press('Send my reply');
+  await screen.findByRole('button', { name: 'Retry' });
+  setAppState('active');
+
+  expect(
+    await screen.findByText('Your first send had already reached the judge'),
   ).toBeOnTheScreen();
 });
 

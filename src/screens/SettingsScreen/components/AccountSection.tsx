@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { api } from '@/api/api';
+import { CardGroup } from '@/components/CardGroup';
 import { ErrorBanner } from '@/components/ErrorBanner';
-import { Section } from '@/components/Section';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/services/ServicesContext';
 import { spacing } from '@/theme';
@@ -20,7 +20,7 @@ function ExportRow() {
   const { t } = useTranslation('settings');
   const { shareSheet } = useServices();
   const [fetchExport] = api.useLazyExportAccountQuery();
-  const exporting = useAsyncAction(async () => {
+  const exportAction = useAsyncAction(async () => {
     const accountData = await fetchExport().unwrap();
     await shareSheet.shareJsonFile(EXPORT_FILE_NAME, JSON.stringify(accountData, null, 2));
   });
@@ -31,12 +31,12 @@ function ExportRow() {
         icon="download-outline"
         label={t('account.export')}
         hasChevron
-        isPending={exporting.isPending}
-        onPress={exporting.run}
+        isPending={exportAction.isPending}
+        onPress={exportAction.run}
       />
-      {exporting.error !== undefined && (
+      {exportAction.error !== undefined && (
         <View style={styles.exportError}>
-          <ErrorBanner error={exporting.error} onRetry={exporting.run} />
+          <ErrorBanner error={exportAction.error} onRetry={exportAction.run} />
         </View>
       )}
     </>
@@ -48,7 +48,7 @@ export function AccountSection() {
   const navigation = useNavigation();
 
   return (
-    <Section title={t('account.section')}>
+    <CardGroup title={t('account.section')}>
       <RowGroup>
         <SettingsRow
           icon="chatbubbles-outline"
@@ -66,7 +66,7 @@ export function AccountSection() {
         <SignOutRow />
         <DeleteAccountRow />
       </RowGroup>
-    </Section>
+    </CardGroup>
   );
 }
 

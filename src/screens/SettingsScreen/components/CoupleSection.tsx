@@ -8,8 +8,8 @@ import { ActionCard } from '@/components/ActionCard';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
+import { CardGroup } from '@/components/CardGroup';
 import { ConfirmButton } from '@/components/ConfirmButton';
-import { Section } from '@/components/Section';
 import { showToast } from '@/components/showToast';
 import { Column, Row } from '@/components/Stack';
 import { useNow } from '@/hooks/useNow';
@@ -57,7 +57,7 @@ export function CoupleSection({ partner }: { partner: Partner | null }) {
   const navigation = useNavigation();
 
   return (
-    <Section title={t('couple.section')}>
+    <CardGroup title={t('couple.section')}>
       {partner ? (
         <PartnerCard partner={partner} />
       ) : (
@@ -69,7 +69,7 @@ export function CoupleSection({ partner }: { partner: Partner | null }) {
           onPress={() => navigation.navigate('LinkPartner')}
         />
       )}
-    </Section>
+    </CardGroup>
   );
 }
 

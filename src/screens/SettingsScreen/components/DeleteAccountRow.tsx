@@ -1,25 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api } from '@/api/api';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { showToast } from '@/components/showToast';
-import { clearSession } from '@/features/auth/session';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { deleteAccount } from '@/features/auth/session';
+import { useAppDispatch } from '@/store/hooks';
 
 import { SettingsRow } from './SettingsRow';
 
 export function DeleteAccountRow() {
   const { t } = useTranslation('settings');
   const dispatch = useAppDispatch();
-  const userId = useAppSelector((state) => state.session.userId);
-  const [deleteAccount] = api.useDeleteAccountMutation();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   async function handleConfirm() {
-    if (userId === null) return;
-    await deleteAccount().unwrap();
-    await dispatch(clearSession(userId));
+    await dispatch(deleteAccount());
     showToast('success', t('deleteAccount.done'));
   }
 

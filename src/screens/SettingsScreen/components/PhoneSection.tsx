@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { api } from '@/api/api';
 import { getErrorMessage } from '@/api/errors';
-import { Section } from '@/components/Section';
+import { CardGroup } from '@/components/CardGroup';
 import { showToast } from '@/components/showToast';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useAppLockSetting } from '@/features/appLock/AppLockSettingContext';
@@ -25,14 +25,14 @@ function NotificationsRow({ isPushEnabled }: { isPushEnabled: boolean }) {
     if (pushEnabled && permission === 'undetermined') await requestPermission();
     await updateProfile({ pushEnabled }).unwrap();
   }
-  const toggling = useAsyncAction(() => savePushEnabled(!isPushEnabled).catch(showErrorToast));
+  const toggleAction = useAsyncAction(() => savePushEnabled(!isPushEnabled).catch(showErrorToast));
 
   return (
     <SwitchRow
       icon="notifications-outline"
       label={t('phone.notifications')}
       isOn={isLoading ? originalArgs?.pushEnabled === true : isPushEnabled}
-      onChange={toggling.run}
+      onChange={toggleAction.run}
     />
   );
 }
@@ -40,14 +40,14 @@ function NotificationsRow({ isPushEnabled }: { isPushEnabled: boolean }) {
 function AppLockRow() {
   const { t } = useTranslation('settings');
   const { isEnabled, requestChange } = useAppLockSetting();
-  const toggling = useAsyncAction(() => requestChange(!isEnabled).catch(showErrorToast));
+  const toggleAction = useAsyncAction(() => requestChange(!isEnabled).catch(showErrorToast));
 
   return (
     <SwitchRow
       icon="finger-print"
       label={t('phone.appLock')}
       isOn={isEnabled}
-      onChange={toggling.run}
+      onChange={toggleAction.run}
     />
   );
 }
@@ -56,12 +56,12 @@ export function PhoneSection({ isPushEnabled }: { isPushEnabled: boolean }) {
   const { t } = useTranslation('settings');
 
   return (
-    <Section title={t('phone.section')}>
+    <CardGroup title={t('phone.section')}>
       <RowGroup>
         <NotificationsRow isPushEnabled={isPushEnabled} />
         <AppLockRow />
       </RowGroup>
       <NotificationsDeniedBanner />
-    </Section>
+    </CardGroup>
   );
 }

@@ -5,14 +5,13 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { useAccountStorage } from '@/features/account/AccountStorageContext';
 import { signOut } from '@/features/auth/session';
 import { listDrafts } from '@/features/drafts/drafts';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppDispatch } from '@/store/hooks';
 
 import { SettingsRow } from './SettingsRow';
 
 export function SignOutRow() {
   const { t } = useTranslation('settings');
   const dispatch = useAppDispatch();
-  const userId = useAppSelector((state) => state.session.userId);
   const storage = useAccountStorage();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const [draftCount, setDraftCount] = useState(0);
@@ -34,7 +33,7 @@ export function SignOutRow() {
         }
         confirmLabel={t('signOut.action')}
         confirmVariant={draftCount > 0 ? 'danger' : 'primary'}
-        onConfirm={() => userId && dispatch(signOut(userId))}
+        onConfirm={() => dispatch(signOut())}
         onClose={() => setIsDialogVisible(false)}
       />
     </>

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Column } from './Stack';
 
 /** A group of cards under a small heading. */
-export function Section({ title, children }: { title: string; children: ReactNode }) {
+export function CardGroup({ title, children }: { title: string; children: ReactNode }) {
   return (
     <Column gap="md" style={styles.section}>
       <AppText role="heading" variant="smallBold" color="textSecondary">
