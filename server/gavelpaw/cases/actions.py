@@ -20,7 +20,6 @@ from gavelpaw.energy.wallets import charge_trial
 from gavelpaw.errors import ApiError, ErrorCode
 from gavelpaw.notifications import messages
 from gavelpaw.notifications.messages import PushMessage
-from gavelpaw.users.models import User
 
 
 async def submit_reply(
@@ -31,8 +30,6 @@ async def submit_reply(
     if case.replied_at is not None:
         return
     locked.require_status(CaseStatus.AWAITING_REPLY)
-    respondent = await transaction.session.get_one(User, locked.viewer.user_id)
-    case.name_b = respondent.display_name
     case.replied_at = transaction.now
     add_statement(transaction, case, side=Side.B, request=request)
     enqueue_case(transaction, case)

@@ -73,11 +73,14 @@ def find_name_mentions(text: str, *, author_name: str, partner_name: str) -> lis
         | dict.fromkeys(author_full, True)
         | dict.fromkeys(partner_full, False)
     )
+    partial_forms = (author_parts | partner_parts) - author_full - partner_full
     mentions: list[NameMention] = []
     claimed_indexes: set[int] = set()
     for form in sorted(is_author_by_form, key=lambda form: (-len(form), form)):
         pattern = re.escape(form).replace("'", "['’]?").replace(r"\ ", r"\s+")
         for match in re.finditer(pattern, text, re.IGNORECASE):
+            if form in partial_forms and not _is_capitalized(match[0]):
+                continue
             indexes = range(*match.span())
             if claimed_indexes.isdisjoint(indexes) and _is_name_mention(form, match):
                 claimed_indexes.update(indexes)
@@ -105,6 +108,11 @@ def _get_name_forms(display_name: str) -> tuple[set[str], set[str]]:
 def _remove_diacritics(name: str) -> str:
     decomposed_name = unicodedata.normalize("NFD", name)
     return unicodedata.normalize("NFC", _LATIN_DIACRITICS.sub("", decomposed_name))
+
+
+def _is_capitalized(word: str) -> bool:
+    """True for "Mary" and "McKay", and for any word in a script without letter case."""
+    return not (word[0].islower() or word.isupper())
 
 
 def _is_name_mention(form: str, match: re.Match[str]) -> bool:

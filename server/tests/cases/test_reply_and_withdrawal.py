@@ -88,3 +88,14 @@ async def test_one_of_simultaneous_reply_and_withdrawal_succeeds(jamie, riley, a
     )
 
     assert sorted(response.status_code for response in responses) == [200, 409]
+
+
+async def test_rename_after_filing_does_not_reach_judge(
+    riley, judge, awaiting_case_id, judge_queued_cases
+):
+    await riley.update_profile(displayName="Soaking")
+
+    await riley.reply(awaiting_case_id)
+    await judge_queued_cases()
+
+    assert judge.cases[0].statement_b.author_name == "Riley"
