@@ -13,6 +13,7 @@ from gavelpaw.cases.schemas import CaseDetail, Statements, Verdict
 from gavelpaw.context import AppContext
 from gavelpaw.couples.models import Couple
 from gavelpaw.database.engine import Executor
+from gavelpaw.database.rows import convert_to_dicts
 from gavelpaw.errors import ApiError, ErrorCode
 from gavelpaw.judging.placeholders import render_names
 from gavelpaw.reports.models import Report
@@ -103,4 +104,4 @@ async def read_all_case_details(
     executor: Executor, *, context: AppContext, user_id: UUID
 ) -> list[CaseDetail]:
     result = await executor.execute(ALL_DETAILS_QUERY, {"user_id": user_id})
-    return [build_case_detail(row._asdict(), context=context) for row in result]
+    return [build_case_detail(row, context=context) for row in convert_to_dicts(result)]

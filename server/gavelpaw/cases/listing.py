@@ -4,11 +4,14 @@ from uuid import UUID
 
 from sqlalchemy import DateTime, Uuid, bindparam, literal_column, tuple_
 
+from gavelpaw.auth.sessions import SESSION_QUERY
+from gavelpaw.auth.tokens import TokenClaims
 from gavelpaw.cases.base_query import VISIBLE_CASES_QUERY, resolve_base_fields
 from gavelpaw.cases.enums import CaseScope, CaseStatus
 from gavelpaw.cases.models import Case, CaseParticipant, match_status
 from gavelpaw.cases.schemas import CasePage, CaseSummary
 from gavelpaw.database.engine import Executor
+from gavelpaw.database.rows import convert_to_dicts
 
 PAGE_SIZE = 20
 # Microseconds since the epoch, then the case id.
@@ -18,11 +21,12 @@ MICROSECOND = timedelta(microseconds=1)
 FIRST_CURSOR = f"{'9' * 17}_{'f' * 32}"
 
 PAGE_QUERY = VISIBLE_CASES_QUERY.where(
+    SESSION_QUERY.exists(),
     tuple_(CaseParticipant.case_created_at, CaseParticipant.case_id)
     < tuple_(
         bindparam("cursor_time", type_=DateTime(timezone=True)),
         bindparam("cursor_id", type_=Uuid),
-    )
+    ),
 ).limit(literal_column(str(PAGE_SIZE + 1)))  # Inline, so that a generic plan knows the limit.
 IS_OVERDUE = Case.expires_at <= bindparam("now")
 PAGE_QUERIES = {
@@ -51,14 +55,26 @@ def build_case_summary(row: dict[str, Any], *, now: datetime) -> CaseSummary:
 
 
 async def read_case_page(
-    executor: Executor, *, user_id: UUID, scope: CaseScope | None, cursor: str | None, now: datetime
+    executor: Executor,
+    *,
+    claims: TokenClaims,
+    scope: CaseScope | None,
+    cursor: str | None,
+    now: datetime,
 ) -> CasePage:
+    """The page is empty if the session in `claims` has ended."""
     cursor_time, cursor_id = decode_cursor(cursor or FIRST_CURSOR)
     result = await executor.execute(
         PAGE_QUERIES[scope],
-        {"user_id": user_id, "cursor_time": cursor_time, "cursor_id": cursor_id, "now": now},
+        {
+            "user_id": claims.user_id,
+            "session_id": claims.session_id,
+            "cursor_time": cursor_time,
+            "cursor_id": cursor_id,
+            "now": now,
+        },
     )
-    rows = result.all()
-    items = [build_case_summary(row._asdict(), now=now) for row in rows[:PAGE_SIZE]]
+    rows = convert_to_dicts(result)
+    items = [build_case_summary(row, now=now) for row in rows[:PAGE_SIZE]]
     next_cursor = encode_cursor(items[-1]) if len(rows) > PAGE_SIZE else None
     return CasePage(items=items, next_cursor=next_cursor)

@@ -6,7 +6,8 @@ from uuid import UUID
 from fastapi import APIRouter, Body, Path, Query
 
 from gavelpaw.api.error_responses import declare_errors
-from gavelpaw.auth.dependencies import UserId
+from gavelpaw.auth.dependencies import BearerCredentials, UserId, decode_credentials
+from gavelpaw.auth.sessions import require_active_session
 from gavelpaw.cases import actions, history
 from gavelpaw.cases.access import LockedCase, lock_case
 from gavelpaw.cases.detail import read_case_detail
@@ -46,14 +47,19 @@ async def apply_action(
 @router.get("")
 async def list_cases(
     context: Context,
-    user_id: UserId,
+    credentials: BearerCredentials,
     scope: CaseScope | None = None,
     cursor: Annotated[str | None, Query(pattern=CURSOR_PATTERN)] = None,
 ) -> CasePage:
+    # The most frequent request: its query checks the session too, which saves a round trip.
+    claims = decode_credentials(context, credentials)
     async with context.database.connect() as connection:
-        return await read_case_page(
-            connection, user_id=user_id, scope=scope, cursor=cursor, now=context.clock()
+        page = await read_case_page(
+            connection, claims=claims, scope=scope, cursor=cursor, now=context.clock()
         )
+    if not page.items:
+        await require_active_session(context.database, claims)
+    return page
 
 
 @router.post(

@@ -68,7 +68,7 @@ async def test_malformed_cursor_is_refused(user):
     assert (await user.get("/cases", cursor="x")).status_code == 422
 
 
-async def test_page_costs_two_queries(clock, database, user):
+async def test_page_costs_one_query(clock, database, user):
     await file_many_cases(user, count=5, clock=clock)
     statements = []
 
@@ -80,7 +80,7 @@ async def test_page_costs_two_queries(clock, database, user):
     await user.read("/cases")
     event.remove(engine, "before_cursor_execute", record_statement)
 
-    assert len(statements) == 2
+    assert len(statements) == 1
 
 
 async def test_awaiting_case_is_open_until_deadline(clock, riley, awaiting_case_id):
@@ -108,3 +108,11 @@ async def test_withdrawn_case_is_finished(jamie, riley, awaiting_case_id):
     await jamie.post_action(awaiting_case_id, "withdraw")
 
     assert await list_scopes(riley, awaiting_case_id) == ["finished"]
+
+
+async def test_list_is_refused_once_the_session_has_ended(client, jamie, awaiting_case_id):
+    await client.post("/auth/logout", json={"refreshToken": jamie.tokens["refreshToken"]})
+
+    response = await jamie.get("/cases")
+
+    assert response.status_code == 401
