@@ -6,6 +6,7 @@ from gavelpaw.database.engine import Database
 from gavelpaw.judging.factory import create_model_judge
 from gavelpaw.mail.smtp import create_mail_sender
 from gavelpaw.notifications.inbox import InboxPushSender
+from gavelpaw.operations.garbage_collection import configure_garbage_collector
 from gavelpaw.operations.logs import configure_logging
 from gavelpaw.settings import ModelSettings, Settings
 
@@ -22,3 +23,4 @@ context = AppContext(
     purchase_verifier=None,
 )
 app = create_app(context, on_shutdown=judge.close)
+configure_garbage_collector()

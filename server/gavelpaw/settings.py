@@ -19,7 +19,7 @@ class DatabaseSettings(EnvironmentSettings):
 
 class JudgingSettings(EnvironmentSettings):
     judge_timeout_seconds: PositiveFloat = 45
-    judge_concurrency: PositiveInt = 32
+    judge_concurrency: PositiveInt = 48
 
 
 class ModelSettings(JudgingSettings):

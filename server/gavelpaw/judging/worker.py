@@ -9,6 +9,8 @@ from gavelpaw.judging.queue import claim_cases
 
 # NOTIFY wakes the worker at once. Polling finds expired leases and lost notifications.
 POLL_INTERVAL_SECONDS = 1
+# Small batches stagger the jobs, so that their CPU work does not block the event loop at once.
+CLAIM_BATCH_SIZE = 2
 
 logger = structlog.get_logger()
 
@@ -25,9 +27,10 @@ class JudgingWorker:
         with self._context.event_hub.subscribe(None) as subscription:
             while True:
                 free_slot_count = self._context.settings.judge_concurrency - len(self._jobs)
-                if free_slot_count == 0:
+                batch_size = min(free_slot_count, CLAIM_BATCH_SIZE)
+                if batch_size == 0:
                     await asyncio.wait(self._jobs, return_when=asyncio.FIRST_COMPLETED)
-                elif await self.start_jobs(limit=free_slot_count) < free_slot_count:
+                elif await self.start_jobs(limit=batch_size) < batch_size:
                     with suppress(TimeoutError):
                         async with asyncio.timeout(POLL_INTERVAL_SECONDS):
                             await subscription.receive_events()

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, delete, insert, select
 
 from gavelpaw.clock import Clock, get_system_time
 from gavelpaw.database.engine import Database, Executor
@@ -11,6 +11,7 @@ from gavelpaw.notifications.schemas import MAX_BATCH_SIZE, Notification
 from gavelpaw.notifications.sender import PushData
 from gavelpaw.realtime.events import Event, EventType, publish_events
 
+INSERT_STATEMENT = insert(StoredNotification)
 INBOX_QUERY = (
     select(StoredNotification.__table__)
     .where(StoredNotification.user_id == bindparam("user_id"))
@@ -26,13 +27,11 @@ class InboxPushSender:
 
     async def send(self, user_id: UUID, title: str, body: str, data: PushData) -> None:
         case_id = UUID(data["caseId"])
-        notification = StoredNotification(
-            user_id=user_id, case_id=case_id, title=title, body=body, created_at=self._clock()
-        )
+        row = {"user_id": user_id, "case_id": case_id, "title": title, "body": body}
         event = Event(type=EventType.NOTIFICATION_CREATED, user_id=user_id, case_id=case_id)
-        async with self._database.begin() as session:
-            session.add(notification)
-            await publish_events(session, [event])
+        async with self._database.connect() as connection:
+            await connection.execute(INSERT_STATEMENT, row | {"created_at": self._clock()})
+            await publish_events(connection, [event])
 
 
 async def read_notifications(executor: Executor, *, user_id: UUID) -> list[Notification]:

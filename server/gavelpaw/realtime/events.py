@@ -5,7 +5,8 @@ from uuid import UUID
 
 from pydantic import BaseModel
 from sqlalchemy import text
-from sqlalchemy.ext.asyncio import AsyncSession
+
+from gavelpaw.database.engine import Executor
 
 CHANNEL = "gavelpaw_events"
 NOTIFY_STATEMENT = text(
@@ -31,8 +32,8 @@ class Event(BaseModel, frozen=True):
     case_id: UUID | None = None
 
 
-async def publish_events(session: AsyncSession, events: list[Event]) -> None:
-    """PostgreSQL delivers the events if and when the session's transaction commits."""
+async def publish_events(executor: Executor, events: list[Event]) -> None:
+    """PostgreSQL delivers the events if and when the executor's transaction commits."""
     if events:
         payloads = [event.model_dump_json() for event in events]
-        await session.execute(NOTIFY_STATEMENT, {"channel": CHANNEL, "payloads": payloads})
+        await executor.execute(NOTIFY_STATEMENT, {"channel": CHANNEL, "payloads": payloads})
