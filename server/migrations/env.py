@@ -13,7 +13,7 @@ from gavelpaw.settings import DatabaseSettings
 def run_migrations(connection: Connection) -> None:
     context.configure(connection=connection, target_metadata=metadata, compare_server_default=True)
     with context.begin_transaction():
-        # Processes that migrate at the same time take turns.
+        # Serializes concurrent migrations.
         connection.execute(select(func.pg_advisory_xact_lock(func.hashtext("gavelpaw_migrations"))))
         context.run_migrations()
 

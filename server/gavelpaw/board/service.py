@@ -5,9 +5,9 @@ from sqlalchemy import bindparam, case, func, select
 from gavelpaw.board.schemas import Board
 from gavelpaw.cases.models import Case, StoredVerdict
 from gavelpaw.database.engine import Executor
+from gavelpaw.judging.verdict import EVEN_FAULT_PERCENT
 from gavelpaw.users.models import User
 
-EVEN_FAULT = 50
 RECENT_CASE_COUNT = 12
 
 VIEWER_FAULT = case((Case.owner_id == User.id, StoredVerdict.fault_a), else_=StoredVerdict.fault_b)
@@ -15,9 +15,9 @@ FAULTS_OLDEST_FIRST = func.array_agg(VIEWER_FAULT).aggregate_order_by(Case.judge
 BOARD_QUERY = (
     select(
         func.count().label("case_count"),
-        func.count().filter(VIEWER_FAULT > EVEN_FAULT).label("viewer_loss_count"),
-        func.count().filter(VIEWER_FAULT < EVEN_FAULT).label("partner_loss_count"),
-        func.count().filter(VIEWER_FAULT == EVEN_FAULT).label("draw_count"),
+        func.count().filter(VIEWER_FAULT > EVEN_FAULT_PERCENT).label("viewer_loss_count"),
+        func.count().filter(VIEWER_FAULT < EVEN_FAULT_PERCENT).label("partner_loss_count"),
+        func.count().filter(VIEWER_FAULT == EVEN_FAULT_PERCENT).label("draw_count"),
         func.count().filter(Case.is_ready_a, Case.is_ready_b).label("reconciled_count"),
         FAULTS_OLDEST_FIRST.label("faults"),
     )

@@ -1,6 +1,7 @@
-"""JSON logs on standard error, for structlog and for libraries that use `logging`."""
+"""JSON logs on standard output, for structlog and for libraries that use `logging`."""
 
 import logging
+import sys
 import traceback
 
 import structlog
@@ -48,7 +49,7 @@ def route_structlog_to_logging() -> None:
 
 def configure_logging() -> None:
     route_structlog_to_logging()
-    handler = logging.StreamHandler()
+    handler = logging.StreamHandler(sys.stdout)
     handler.setFormatter(create_log_formatter())
     logging.basicConfig(level=logging.INFO, handlers=[handler], force=True)
     for name in QUIET_LOGGERS:

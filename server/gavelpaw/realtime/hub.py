@@ -1,4 +1,4 @@
-"""Fans the events that this process hears out to its sockets and its worker."""
+"""Dispatches the events that this process receives to its sockets and its worker."""
 
 import asyncio
 from collections.abc import Iterator

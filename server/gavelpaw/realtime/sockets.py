@@ -63,20 +63,23 @@ async def receive_authentication(websocket: WebSocket, context: AppContext) -> T
 
 
 async def run_until_disconnected(websocket: WebSocket, work: Awaitable[None]) -> None:
+    """Cancel `work` when the client disconnects. Until then, an exception in `work` propagates."""
+
     async def wait_for_disconnect() -> None:
         while (await websocket.receive())["type"] != "websocket.disconnect":
             pass
 
-    tasks = [asyncio.create_task(wait_for_disconnect()), asyncio.ensure_future(work)]
+    disconnect_task = asyncio.create_task(wait_for_disconnect())
+    work_task = asyncio.ensure_future(work)
+    tasks = [disconnect_task, work_task]
     try:
-        await asyncio.wait(tasks, return_when=asyncio.FIRST_COMPLETED)
+        finished_tasks, _ = await asyncio.wait(tasks, return_when=asyncio.FIRST_COMPLETED)
     finally:
         for task in tasks:
             task.cancel()
-        disconnect_result, work_result = await asyncio.gather(*tasks, return_exceptions=True)
-    is_connected = disconnect_result is not None
-    if is_connected and isinstance(work_result, Exception):
-        raise work_result
+        await asyncio.gather(*tasks, return_exceptions=True)
+    if disconnect_task not in finished_tasks:
+        work_task.result()
 
 
 async def forward_events(
