@@ -6,11 +6,11 @@ from datetime import timedelta
 
 import structlog
 
-from gavelpaw.auth.credentials import PASSWORD_LIMIT, store_password_hash
+from gavelpaw.auth.credentials import PASSWORD_LIMIT
 from gavelpaw.auth.digests import compute_digest
-from gavelpaw.auth.models import SignInCode
+from gavelpaw.auth.models import AuthSession, SignInCode
 from gavelpaw.auth.schemas import SignInCodeVerification, TokenPair
-from gavelpaw.auth.sessions import start_session
+from gavelpaw.auth.sessions import revoke_sessions, start_session
 from gavelpaw.auth.tokens import encode_token_pair
 from gavelpaw.context import AppContext
 from gavelpaw.database.transaction import Transaction
@@ -66,6 +66,7 @@ async def send_sign_in_code(sender: MailSender, *, email: str, code: str) -> Non
 
 
 async def authenticate_code(context: AppContext, request: SignInCodeVerification) -> TokenPair:
+    """Sign in and end every other session, so that the account's owner notices a stolen code."""
     new_hash = request.new_password and await context.password_hasher.hash(request.new_password)
     code_hash = compute_digest(context.settings, request.email, request.code)
     auth_session = None
@@ -73,7 +74,8 @@ async def authenticate_code(context: AppContext, request: SignInCodeVerification
         user = await lock_user_by_email(transaction, email=request.email)
         if user and await consume_code(transaction, user=user, code_hash=code_hash):
             if new_hash:
-                await store_password_hash(transaction, user=user, password_hash=new_hash)
+                user.password_hash = new_hash
+            await revoke_sessions(transaction, AuthSession.user_id == user.id)
             auth_session = start_session(transaction, user_id=user.id)
     if auth_session is None:  # Raised after the commit, which stores the failed attempt.
         raise ApiError(ErrorCode.INVALID_SIGN_IN_CODE)

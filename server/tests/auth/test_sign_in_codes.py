@@ -80,6 +80,20 @@ async def test_new_password_is_set_and_ends_other_sessions(client, user, code, v
     assert get_error(await user.get("/me")) == (401, "unauthorized")
 
 
+async def test_sign_in_without_new_password_ends_other_sessions(client, user, code, verify):
+    tokens = get_json(await verify(code))
+
+    profile = await client.get("/me", headers={"Authorization": f"Bearer {tokens['accessToken']}"})
+    assert profile.status_code == 200
+    assert get_error(await user.get("/me")) == (401, "unauthorized")
+
+
+async def test_wrong_code_ends_no_session(user, wrong_code, verify):
+    await verify(wrong_code)
+
+    assert (await user.get("/me")).status_code == 200
+
+
 async def test_wrong_code_does_not_set_password(client, user, wrong_code, verify):
     await verify(wrong_code, newPassword="a brand new password")
 
