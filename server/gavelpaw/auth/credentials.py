@@ -17,24 +17,41 @@ from gavelpaw.users.locks import lock_user, lock_user_by_email
 from gavelpaw.users.models import User
 
 PASSWORD_LIMIT = RateLimit("password", max_attempts=10, window=timedelta(minutes=15))
+EMAIL_LIMIT = RateLimit("password_email", max_attempts=100, window=timedelta(minutes=15))
+
+SubjectByLimit = dict[RateLimit, object]
+
+
+def build_login_subjects(*, email: str, address: str) -> SubjectByLimit:
+    """`PASSWORD_LIMIT` is first, so that one address cannot exhaust `EMAIL_LIMIT`."""
+    return {PASSWORD_LIMIT: f"{email} {address}", EMAIL_LIMIT: email}
+
+
+async def reset_password_attempts(context: AppContext, subjects: SubjectByLimit) -> None:
+    for limit, subject in subjects.items():
+        await reset_attempts(context, limit, subject=subject)
 
 
 async def verify_password(
-    context: AppContext, *, password: str, condition: ColumnElement[bool], subject: object
+    context: AppContext, *, password: str, condition: ColumnElement[bool], subjects: SubjectByLimit
 ) -> str | None:
     """Return the hash of the user matching `condition` if `password` is theirs, else None."""
-    await count_attempt(context, PASSWORD_LIMIT, subject=subject)
+    for limit, subject in subjects.items():
+        await count_attempt(context, limit, subject=subject)
     async with context.database.connect() as connection:
         password_hash = await connection.scalar(select(User.password_hash).where(condition))
     if not await context.password_hasher.verify(password, password_hash):
         return None
-    await reset_attempts(context, PASSWORD_LIMIT, subject=subject)
+    await reset_password_attempts(context, subjects)
     return password_hash
 
 
-async def authenticate_password(context: AppContext, *, email: str, password: str) -> TokenPair:
+async def authenticate_password(
+    context: AppContext, *, email: str, password: str, address: str
+) -> TokenPair:
+    subjects = build_login_subjects(email=email, address=address)
     verified_hash = await verify_password(
-        context, password=password, condition=User.email == email, subject=email
+        context, password=password, condition=User.email == email, subjects=subjects
     )
     async with context.begin_transaction() as transaction:
         user = await lock_user_by_email(transaction, email=email)
@@ -48,7 +65,10 @@ async def replace_password(
     context: AppContext, *, user_id: UUID, current_password: str, new_password: str
 ) -> TokenPair:
     verified_hash = await verify_password(
-        context, password=current_password, condition=User.id == user_id, subject=user_id
+        context,
+        password=current_password,
+        condition=User.id == user_id,
+        subjects={PASSWORD_LIMIT: user_id},
     )
     if verified_hash is None:
         raise ApiError(ErrorCode.WRONG_PASSWORD)

@@ -48,7 +48,9 @@ async def sign_up(context: Context, address: ClientAddress, body: SignUpRequest)
 )
 async def log_in(context: Context, address: ClientAddress, body: LoginRequest) -> TokenPair:
     await count_login_attempt(context, address=address)
-    return await authenticate_password(context, email=body.email, password=body.password)
+    return await authenticate_password(
+        context, email=body.email, password=body.password, address=address
+    )
 
 
 @router.post("/refresh", responses=declare_errors(ErrorCode.UNAUTHORIZED))
@@ -99,4 +101,4 @@ async def verify_sign_in_code(
     context: Context, address: ClientAddress, body: SignInCodeVerification
 ) -> TokenPair:
     await count_login_attempt(context, address=address)
-    return await authenticate_code(context, body)
+    return await authenticate_code(context, body, address=address)

@@ -6,7 +6,7 @@ from datetime import timedelta
 
 import structlog
 
-from gavelpaw.auth.credentials import PASSWORD_LIMIT
+from gavelpaw.auth.credentials import build_login_subjects, reset_password_attempts
 from gavelpaw.auth.digests import compute_digest
 from gavelpaw.auth.models import AuthSession, SignInCode
 from gavelpaw.auth.schemas import SignInCodeVerification, TokenPair
@@ -16,7 +16,7 @@ from gavelpaw.context import AppContext
 from gavelpaw.database.transaction import Transaction
 from gavelpaw.errors import ApiError, ErrorCode
 from gavelpaw.mail.sender import MailSender
-from gavelpaw.rate_limits.service import RateLimit, count_attempt, reset_attempts
+from gavelpaw.rate_limits.service import RateLimit, count_attempt
 from gavelpaw.users.locks import lock_user_by_email
 from gavelpaw.users.models import User
 
@@ -65,7 +65,9 @@ async def send_sign_in_code(sender: MailSender, *, email: str, code: str) -> Non
         logger.exception("mail_send_failed")
 
 
-async def authenticate_code(context: AppContext, request: SignInCodeVerification) -> TokenPair:
+async def authenticate_code(
+    context: AppContext, request: SignInCodeVerification, *, address: str
+) -> TokenPair:
     """Sign in and end every other session, so that the account's owner notices a stolen code."""
     new_hash = request.new_password and await context.password_hasher.hash(request.new_password)
     code_hash = compute_digest(context.settings, request.email, request.code)
@@ -79,7 +81,8 @@ async def authenticate_code(context: AppContext, request: SignInCodeVerification
             auth_session = start_session(transaction, user_id=user.id)
     if auth_session is None:  # Raised after the commit, which stores the failed attempt.
         raise ApiError(ErrorCode.INVALID_SIGN_IN_CODE)
-    await reset_attempts(context, PASSWORD_LIMIT, subject=request.email)
+    subjects = build_login_subjects(email=request.email, address=address)
+    await reset_password_attempts(context, subjects)
     return encode_token_pair(context, auth_session)
 
 

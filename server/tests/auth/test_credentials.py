@@ -1,5 +1,7 @@
+import httpx
 import pytest
 
+from gavelpaw.app import create_app
 from tests.support.assertions import get_error, get_json
 from tests.support.payloads import PASSWORD
 
@@ -8,6 +10,18 @@ NEW_PASSWORD = "a different password"
 
 async def log_in(client, email, password=PASSWORD):
     return await client.post("/auth/login", json={"email": email, "password": password})
+
+
+@pytest.fixture
+def log_in_from(context):
+    app = create_app(context)
+
+    async def log_in_from_address(address, email, password=PASSWORD):
+        transport = httpx.ASGITransport(app, client=(address, 1))
+        async with httpx.AsyncClient(transport=transport, base_url="http://test") as client:
+            return await log_in(client, email, password)
+
+    return log_in_from_address
 
 
 async def change_password(user, current_password=PASSWORD):
@@ -49,6 +63,23 @@ async def test_eleventh_guess_is_rate_limited_even_if_correct(client, user):
 
     assert get_error(response) == (429, "rate_limited")
     assert response.headers["Retry-After"] == "900"
+
+
+async def test_guesses_from_one_address_do_not_block_another(log_in_from, user):
+    for _ in range(101):
+        await log_in_from("203.0.113.1", user.email, "wrong")
+
+    assert (await log_in_from("203.0.113.2", user.email)).status_code == 200
+
+
+@pytest.mark.parametrize(("guess_count", "expected_status"), [(99, 200), (100, 429)])
+async def test_email_allows_100_guesses_from_all_addresses(
+    log_in_from, user, guess_count, expected_status
+):
+    for index in range(guess_count):
+        await log_in_from(f"203.0.113.{index}", user.email, "wrong")
+
+    assert (await log_in_from("198.51.100.1", user.email)).status_code == expected_status
 
 
 async def test_successful_logins_do_not_use_up_guesses(client, user):
