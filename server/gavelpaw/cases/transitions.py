@@ -87,18 +87,18 @@ async def mark_withdrawn(transaction: Transaction, case: Case, *, reason: Withdr
 
 
 async def withdraw_couple_cases(transaction: Transaction, *, couple_id: UUID) -> None:
+    """Withdraw the cases that can still get a verdict, and close those past their deadline."""
     cases = await transaction.session.scalars(
         select(Case)
         .where(
             Case.couple_id == couple_id,
-            match_status(CaseStatus.AWAITING_REPLY, CaseStatus.JUDGING, CaseStatus.FAILED),
+            match_status(CaseStatus.JUDGING) | Case.expires_at.is_not(None),
         )
         .order_by(Case.id)
         .with_for_update(key_share=True)
     )
     for case in cases:
-        status = resolve_status(case.status, expires_at=case.expires_at, now=transaction.now)
-        if status is CaseStatus.EXPIRED:
+        if case.expires_at is not None and case.expires_at <= transaction.now:
             await close_overdue_case(transaction, case)
         else:
             await mark_withdrawn(transaction, case, reason=WithdrawalReason.UNLINKED)

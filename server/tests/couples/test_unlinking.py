@@ -1,6 +1,7 @@
 import pytest
 
 from gavelpaw.cases.models import Statement
+from gavelpaw.operations.maintenance import run_maintenance
 from tests.support.assertions import get_error
 from tests.support.databases import count_rows
 
@@ -40,6 +41,20 @@ async def test_overdue_case_stays_expired_after_unlinking(clock, jamie, awaiting
     await jamie.unlink()
 
     assert (await jamie.read_case(awaiting_case_id))["status"] == "expired"
+
+
+@pytest.mark.parametrize("has_maintenance_run", [False, True])
+async def test_case_past_retry_window_stays_failed_after_unlinking(
+    context, clock, jamie, failed_case_id, has_maintenance_run
+):
+    clock.advance(days=7)
+    if has_maintenance_run:
+        await run_maintenance(context)
+
+    await jamie.unlink()
+
+    case = await jamie.read_case(failed_case_id)
+    assert (case["status"], case["withdrawalReason"]) == ("failed", None)
 
 
 async def test_history_stays_visible_after_unlinking(jamie, riley, judged_case_id):
