@@ -8,7 +8,6 @@ from gavelpaw.cases.models import CaseParticipant, StoredVerdict
 from gavelpaw.cases.rules import MAX_REMINDER_COUNT, get_next_reminder_time, get_pending_deadline
 from gavelpaw.cases.schemas import StatementRequest
 from gavelpaw.cases.transitions import (
-    add_participants,
     add_statement,
     enqueue_case,
     mark_withdrawn,
@@ -56,8 +55,6 @@ async def retry_judging(transaction: Transaction, locked: LockedCase) -> None:
     if get_pending_deadline(case.expires_at, now=transaction.now) is None:
         raise ApiError(ErrorCode.CASE_EXPIRED)
     await charge_trial(transaction, user_id=locked.viewer.user_id)
-    # A respondent who removed the failed case must still get the verdict on their statement.
-    await add_participants(transaction, case)
     enqueue_case(transaction, case)
 
 

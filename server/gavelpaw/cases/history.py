@@ -1,9 +1,13 @@
-"""Changes to one user's view of a case. The partner gets no event and no new revision."""
+"""Changes to one user's view of a case.
+
+The partner gets no event and no new revision, unless a removal closes the case. A case that both
+have removed is deleted, which also changes the record board.
+"""
 
 from sqlalchemy import delete, select
 
 from gavelpaw.cases.access import LockedCase
-from gavelpaw.cases.enums import CaseStatus, Side
+from gavelpaw.cases.enums import CaseStatus
 from gavelpaw.cases.models import Case, CaseParticipant
 from gavelpaw.cases.transitions import close_case
 from gavelpaw.database.transaction import Transaction
@@ -27,8 +31,8 @@ async def remove_from_history(transaction: Transaction, locked: LockedCase) -> N
     locked.require_status(
         CaseStatus.JUDGED, CaseStatus.FAILED, CaseStatus.WITHDRAWN, CaseStatus.EXPIRED
     )
-    if viewer.side is Side.A and case.expires_at is not None:
-        # The case is failed or overdue, and without its owner nobody can retry it.
+    if case.expires_at is not None:
+        # The case is failed or overdue. Closing it stops a retry from publishing the viewer's text.
         await close_case(transaction, case, status=locked.status)
     record_viewer_change(transaction, viewer)
     await session.delete(viewer)

@@ -2,8 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import delete, insert, select, update
 
 from gavelpaw.cases.enums import CaseStatus, Side, WithdrawalReason
 from gavelpaw.cases.models import Case, CaseParticipant, Statement, match_status
@@ -21,13 +20,13 @@ def record_case_change(transaction: Transaction, case: Case) -> None:
 
 
 async def add_participants(transaction: Transaction, case: Case) -> None:
-    """Put the case in the history of each of its users who does not have it."""
+    """Put the case in the history of each of its users."""
     rows = [
         {"case_id": case.id, "user_id": user_id, "side": side, "case_created_at": case.created_at}
         for side, user_id in [(Side.A, case.owner_id), (Side.B, case.respondent_id)]
         if user_id is not None
     ]
-    await transaction.session.execute(insert(CaseParticipant).on_conflict_do_nothing(), rows)
+    await transaction.session.execute(insert(CaseParticipant), rows)
 
 
 def add_statement(

@@ -1,3 +1,5 @@
+import pytest
+
 from gavelpaw.cases.models import Case, Statement
 from tests.support.assertions import get_error
 from tests.support.databases import count_rows
@@ -47,8 +49,9 @@ async def test_case_removed_by_both_is_deleted(database, couple, judged_case_id)
     assert await count_rows(database, Case) == 0
 
 
-async def test_failed_case_removed_by_owner_loses_its_text(database, jamie, failed_case_id):
-    await jamie.delete(f"/cases/{failed_case_id}")
+@pytest.mark.parametrize("side_index", [0, 1], ids=["owner", "respondent"])
+async def test_removed_failed_case_loses_its_text(database, couple, failed_case_id, side_index):
+    await couple[side_index].delete(f"/cases/{failed_case_id}")
 
     assert await count_rows(database, Statement) == 0
 
