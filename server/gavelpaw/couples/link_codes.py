@@ -11,7 +11,7 @@ from gavelpaw.couples.models import StoredLinkCode
 from gavelpaw.database.engine import Executor
 from gavelpaw.database.transaction import Transaction
 from gavelpaw.errors import ApiError, ErrorCode
-from gavelpaw.rate_limits.service import RateLimit, count_attempt
+from gavelpaw.rate_limits.service import RateLimit, count_attempt, refund_attempt
 from gavelpaw.users.locks import lock_user
 from gavelpaw.users.models import User
 
@@ -28,12 +28,24 @@ class Invite:
     expires_at: datetime
 
 
-async def count_code_attempt(context: AppContext, *, address: str, user_id: UUID | None) -> None:
-    """The API and the public invite page share one counter, so the page adds no guesses."""
-    address_limit = RateLimit("link_code_address", context.settings.link_code_limit_per_hour)
-    await count_attempt(context, address_limit, subject=address)
-    if user_id is not None:
-        await count_attempt(context, USER_LIMIT, subject=user_id)
+def build_address_limit(context: AppContext) -> RateLimit:
+    """The API and the public invite page share this counter, so the page adds no guesses."""
+    return RateLimit("link_code_address", context.settings.link_code_limit_per_hour)
+
+
+async def count_code_attempt(context: AppContext, *, address: str, user_id: UUID) -> None:
+    await count_attempt(context, build_address_limit(context), subject=address)
+    await count_attempt(context, USER_LIMIT, subject=user_id)
+
+
+async def read_public_invite(context: AppContext, *, code: str, address: str) -> Invite:
+    """Read an invite without a user. Only an unknown `code` counts against `address`."""
+    limit = build_address_limit(context)
+    await count_attempt(context, limit, subject=address)
+    async with context.database.connect() as connection:
+        invite = await read_invite(connection, code=code)
+    await refund_attempt(context, limit, subject=address)
+    return invite
 
 
 async def get_or_create_code(transaction: Transaction, *, user_id: UUID) -> StoredLinkCode:

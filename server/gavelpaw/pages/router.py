@@ -8,7 +8,7 @@ from fastapi.responses import HTMLResponse, Response
 
 from gavelpaw.context import Context
 from gavelpaw.couples.code_format import parse_code
-from gavelpaw.couples.link_codes import count_code_attempt, read_invite, require_usable_invite
+from gavelpaw.couples.link_codes import read_public_invite, require_usable_invite
 from gavelpaw.errors import ERROR_DEFINITIONS, ApiError, ErrorCode
 from gavelpaw.pages.rendering import render_page
 from gavelpaw.rate_limits.client_address import ClientAddress
@@ -33,9 +33,7 @@ async def get_invite_page(context: Context, address: ClientAddress, code: str) -
     settings = context.settings
     try:
         code = parse_code(code)
-        await count_code_attempt(context, address=address, user_id=None)
-        async with context.database.connect() as connection:
-            invite = await read_invite(connection, code=code)
+        invite = await read_public_invite(context, code=code, address=address)
         require_usable_invite(invite, user_id=None, now=context.clock())
     except ApiError as error:
         if template_name := UNUSABLE_INVITE_TEMPLATES.get(error.code):

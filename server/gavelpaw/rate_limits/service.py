@@ -4,7 +4,7 @@ import math
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import case, delete
+from sqlalchemy import case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 
 from gavelpaw.auth.digests import compute_digest
@@ -43,6 +43,17 @@ async def count_attempt(context: AppContext, limit: RateLimit, *, subject: objec
     if attempt_count > limit.max_attempts:
         retry_after_seconds = math.ceil((expires_at - now).total_seconds())
         raise ApiError(ErrorCode.RATE_LIMITED, headers={"Retry-After": str(retry_after_seconds)})
+
+
+async def refund_attempt(context: AppContext, limit: RateLimit, *, subject: object) -> None:
+    """Undo one `count_attempt`. Counting first means that concurrent failures cannot overshoot."""
+    key = compute_digest(context.settings, limit.name, subject)
+    async with context.database.connect() as connection:
+        await connection.execute(
+            update(RateLimitCounter)
+            .where(RateLimitCounter.key == key, RateLimitCounter.attempt_count > 0)
+            .values(attempt_count=RateLimitCounter.attempt_count - 1)
+        )
 
 
 async def reset_attempts(context: AppContext, limit: RateLimit, *, subject: object) -> None:

@@ -93,6 +93,25 @@ async def test_page_shares_rate_limit_with_api(client, user):
     assert get_error(await user.get("/links/ABC123")) == (429, "rate_limited")
 
 
+@pytest.mark.settings(link_code_limit_per_hour=1)
+@pytest.mark.parametrize(("age_hours", "expected_status"), [(0, 200), (24, 410)])
+async def test_views_of_existing_invite_are_not_limited(
+    client, clock, code, age_hours, expected_status
+):
+    clock.advance(hours=age_hours)
+
+    responses = [await client.get(f"/invite/{code}") for _ in range(3)]
+
+    assert {response.status_code for response in responses} == {expected_status}
+
+
+@pytest.mark.settings(link_code_limit_per_hour=2)
+async def test_view_of_existing_invite_does_not_restore_guesses(client, code):
+    responses = [await client.get(f"/invite/{path}") for path in ["ZZZZZZ", code] * 2]
+
+    assert [response.status_code for response in responses] == [404, 200, 404, 429]
+
+
 async def test_case_page_reveals_nothing_about_case(client, awaiting_case_id):
     unknown_id = str(uuid4())
 
