@@ -5,12 +5,13 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from gavelpaw.api.schemas import NORMALIZED, ApiModel
+from gavelpaw.api.single_line import SINGLE_LINE
 from gavelpaw.cases.enums import CaseMode, CaseStatus, Side, WithdrawalReason
 from gavelpaw.users.fields import DisplayName
 
 MAX_STATEMENT_LENGTH = 1000
 
-Title = Annotated[str, StringConstraints(min_length=1, max_length=40), NORMALIZED]
+Title = Annotated[str, StringConstraints(min_length=1, max_length=40), SINGLE_LINE]
 StatementText = Annotated[
     str, StringConstraints(min_length=20, max_length=MAX_STATEMENT_LENGTH), NORMALIZED
 ]

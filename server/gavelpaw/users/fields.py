@@ -4,18 +4,23 @@ from functools import cache
 from typing import Annotated
 from zoneinfo import available_timezones
 
+import regex
 from pydantic import AfterValidator, BeforeValidator, StringConstraints
 from pydantic_core import PydanticCustomError
 
-from gavelpaw.api.schemas import NORMALIZED, normalize_text, normalize_unicode
+from gavelpaw.api.schemas import normalize_text, normalize_unicode
+from gavelpaw.api.single_line import SINGLE_LINE
 
-# No whitespace, control character or character with a meaning in a mail header.
-EMAIL_PART = r'[^\s\x00-\x1f\x7f@<>()\[\],;:"\\]+'
-EMAIL_PATTERN = rf"^{EMAIL_PART}@{EMAIL_PART}\.{EMAIL_PART}$"
+# Whitespace, control characters and characters with a meaning in a mail header.
+EMAIL_EXCLUDED_CHARACTERS = r'\s\x00-\x1f\x7f@<>()\[\],;:"\\'
+DOMAIN_LABEL = rf"[^.{EMAIL_EXCLUDED_CHARACTERS}]+"
+EMAIL_PATTERN = rf"^[^{EMAIL_EXCLUDED_CHARACTERS}]+@{DOMAIN_LABEL}(\.{DOMAIN_LABEL})+$"
+# Invisible characters, such as U+202A, that contact apps add to a copied address.
+FORMAT_CHARACTER_PATTERN = regex.compile(r"\p{Cf}")
 
 
 def normalize_email(value: object) -> str:
-    return normalize_text(value).lower()
+    return normalize_text(FORMAT_CHARACTER_PATTERN.sub("", normalize_unicode(value))).lower()
 
 
 @cache
@@ -39,5 +44,5 @@ NewPassword = Annotated[
 SubmittedPassword = Annotated[
     str, StringConstraints(min_length=1, max_length=128), BeforeValidator(normalize_unicode)
 ]
-DisplayName = Annotated[str, StringConstraints(min_length=1, max_length=20), NORMALIZED]
+DisplayName = Annotated[str, StringConstraints(min_length=1, max_length=20), SINGLE_LINE]
 TimeZoneName = Annotated[str, StringConstraints(max_length=64), AfterValidator(validate_time_zone)]

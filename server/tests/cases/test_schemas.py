@@ -57,9 +57,10 @@ async def test_text_is_trimmed_and_normalized(jamie):
     assert (await jamie.read_case(case_id))["title"] == "Caf\u00e9"
 
 
-async def test_invalid_one_phone_side_is_named_by_index(user):
+@pytest.mark.parametrize("name", ["", "\u3164"])
+async def test_invalid_one_phone_side_is_named_by_index(user, name):
     body = build_one_phone_case()
-    body["sides"][1]["name"] = ""
+    body["sides"][1]["name"] = name
 
     response = await user.post("/cases", body)
 
