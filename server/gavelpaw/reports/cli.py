@@ -8,8 +8,7 @@ from typing import Any
 
 from sqlalchemy import select
 
-from gavelpaw.cases.detail import VERDICT_TEXT_COLUMNS, build_verdict
-from gavelpaw.cases.models import StoredVerdict
+from gavelpaw.cases.detail import build_verdict
 from gavelpaw.database.engine import Database, DatabaseUnavailableError
 from gavelpaw.reports.models import Report
 from gavelpaw.settings import DatabaseSettings
@@ -18,28 +17,18 @@ ANONYMOUS_NAMES = {"name_a": "Side A", "name_b": "Side B"}
 
 
 def format_report(row: dict[str, Any]) -> str:
-    verdict = build_verdict(row | ANONYMOUS_NAMES).model_dump() if row["case_id"] else None
     report = {
         "createdAt": row["created_at"].isoformat(),
         "reason": row["reason"],
         "caseId": row["case_id"],
-        "verdict": verdict,
+        "verdict": build_verdict(row["verdict"] | ANONYMOUS_NAMES).model_dump(),
     }
     return json.dumps(report, default=str, ensure_ascii=False)
 
 
 async def list_reports(settings: DatabaseSettings, *, limit: int) -> list[str]:
     query = (
-        select(
-            Report.created_at,
-            Report.reason,
-            Report.case_id,
-            StoredVerdict.is_scored,
-            StoredVerdict.fault_a,
-            StoredVerdict.fault_b,
-            *VERDICT_TEXT_COLUMNS,
-        )
-        .outerjoin(StoredVerdict, StoredVerdict.case_id == Report.case_id)
+        select(Report.created_at, Report.reason, Report.case_id, Report.verdict)
         .order_by(Report.created_at.desc())
         .limit(limit)
     )

@@ -212,7 +212,9 @@ def upgrade() -> None:
             nullable=False,
             index=True,
         ),
+        sa.Column("partner_id", sa.Uuid, sa.ForeignKey("users.id", ondelete="CASCADE"), index=True),
         sa.Column("reason", ENUM, nullable=False),
+        sa.Column("verdict", sa.JSON, nullable=False),
         sa.Column("created_at", TIMESTAMP, nullable=False, index=True),
         sa.UniqueConstraint("case_id", "reporter_id"),
     )

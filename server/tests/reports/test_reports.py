@@ -42,11 +42,33 @@ async def test_repeated_report_is_stored_once(jamie, judged_case_id, read_report
     assert len(await read_reports()) == 1
 
 
-async def test_report_outlives_its_case(couple, judged_case_id, read_reports):
+async def test_report_keeps_verdict_after_case_is_removed(couple, judged_case_id, read_reports):
     await post_report(couple[0], judged_case_id)
     for account in couple:
         await account.delete(f"/cases/{judged_case_id}")
 
     [report] = await read_reports()
 
-    assert (report["reason"], report["verdict"]) == ("unfair", None)
+    assert report["verdict"]["summary"] == "Side A promised and Side B waited."
+
+
+@pytest.mark.parametrize("side_index", [0, 1], ids=["reporter", "partner"])
+async def test_report_is_deleted_with_either_account(
+    couple, judged_case_id, read_reports, side_index
+):
+    await post_report(couple[0], judged_case_id)
+    for account in couple:
+        await account.delete(f"/cases/{judged_case_id}")
+
+    await couple[side_index].delete("/me")
+
+    assert await read_reports() == []
+
+
+async def test_one_phone_verdict_can_be_reported(user, judge_queued_cases, read_reports):
+    case_id = await user.file_one_phone_case()
+    await judge_queued_cases()
+
+    await post_report(user, case_id)
+
+    assert len(await read_reports()) == 1
