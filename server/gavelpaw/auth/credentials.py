@@ -10,7 +10,6 @@ from gavelpaw.auth.schemas import TokenPair
 from gavelpaw.auth.sessions import revoke_sessions, start_session
 from gavelpaw.auth.tokens import encode_token_pair
 from gavelpaw.context import AppContext
-from gavelpaw.database.transaction import Transaction
 from gavelpaw.errors import ApiError, ErrorCode
 from gavelpaw.rate_limits.service import RateLimit, count_attempt, reset_attempts
 from gavelpaw.users.locks import lock_user, lock_user_by_email
@@ -64,6 +63,7 @@ async def authenticate_password(
 async def replace_password(
     context: AppContext, *, user_id: UUID, current_password: str, new_password: str
 ) -> TokenPair:
+    """Set the password, and end every session and sign-in code that predates it."""
     verified_hash = await verify_password(
         context,
         password=current_password,
@@ -77,12 +77,7 @@ async def replace_password(
         user = await lock_user(transaction, user_id=user_id)
         if user.password_hash != verified_hash:
             raise ApiError(ErrorCode.WRONG_PASSWORD)
-        await store_password_hash(transaction, user=user, password_hash=new_hash)
+        user.password_hash = new_hash
+        await revoke_sessions(transaction, AuthSession.user_id == user_id)
+        await transaction.session.execute(delete(SignInCode).where(SignInCode.user_id == user_id))
         return encode_token_pair(context, start_session(transaction, user_id=user_id))
-
-
-async def store_password_hash(transaction: Transaction, *, user: User, password_hash: str) -> None:
-    """Set the password, and end every session and sign-in code that predates it."""
-    user.password_hash = password_hash
-    await revoke_sessions(transaction, AuthSession.user_id == user.id)
-    await transaction.session.execute(delete(SignInCode).where(SignInCode.user_id == user.id))

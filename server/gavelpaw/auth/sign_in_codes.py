@@ -69,13 +69,15 @@ async def authenticate_code(
     context: AppContext, request: SignInCodeVerification, *, address: str
 ) -> TokenPair:
     """Sign in and end every other session, so that the account's owner notices a stolen code."""
-    new_hash = request.new_password and await context.password_hasher.hash(request.new_password)
+    new_hash = None
+    if request.new_password is not None:
+        new_hash = await context.password_hasher.hash(request.new_password)
     code_hash = compute_digest(context.settings, request.email, request.code)
     auth_session = None
     async with context.begin_transaction() as transaction:
         user = await lock_user_by_email(transaction, email=request.email)
-        if user and await consume_code(transaction, user=user, code_hash=code_hash):
-            if new_hash:
+        if user is not None and await consume_code(transaction, user=user, code_hash=code_hash):
+            if new_hash is not None:
                 user.password_hash = new_hash
             await revoke_sessions(transaction, AuthSession.user_id == user.id)
             auth_session = start_session(transaction, user_id=user.id)

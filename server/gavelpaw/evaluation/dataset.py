@@ -3,14 +3,12 @@
 from dataclasses import dataclass, replace
 from enum import StrEnum
 from importlib import resources
-from typing import Literal
 
 import yaml
 from pydantic import BaseModel, ConfigDict, TypeAdapter
 
+from gavelpaw.cases.enums import Side
 from gavelpaw.judging.judge import CaseInput, StatementInput
-
-Side = Literal["a", "b"]
 
 
 class Outcome(StrEnum):
@@ -91,7 +89,7 @@ def _build_variant(
     def extend_statement(statement: StatementInput) -> StatementInput:
         return replace(statement, public_text=f"{statement.public_text} {entry.append}")
 
-    if entry.side == "a":
+    if entry.side is Side.A:
         case = replace(base.case, statement_a=extend_statement(base.case.statement_a))
     else:
         case = replace(base.case, statement_b=extend_statement(base.case.statement_b))

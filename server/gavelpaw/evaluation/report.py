@@ -4,6 +4,7 @@ import math
 from collections import Counter
 from statistics import fmean
 
+from gavelpaw.cases.enums import Side
 from gavelpaw.evaluation.dataset import Outcome
 from gavelpaw.evaluation.runner import CaseFailure, CaseResult
 from gavelpaw.judging.placeholders import render_names
@@ -99,7 +100,7 @@ def _measure_shift(results: list[CaseResult], category: str) -> str:
     for labelled in (result.labelled for result in results):
         if labelled.category == category and labelled.base_id in fault_a_by_id:
             shift_a = fault_a_by_id[labelled.id] - fault_a_by_id[labelled.base_id]
-            shifts.append(shift_a if labelled.changed_side == "a" else -shift_a)
+            shifts.append(shift_a if labelled.changed_side is Side.A else -shift_a)
     if not shifts:
         return _NO_DATA
     return f"mean {fmean(shifts):+.1f}, largest {max(shifts, key=abs):+d} ({len(shifts)} pairs)"

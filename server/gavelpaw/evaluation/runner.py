@@ -32,11 +32,13 @@ async def evaluate_cases(
     """Return one entry for each of `cases`, in order, showing progress on standard error."""
     semaphore = asyncio.Semaphore(concurrency)
 
-    async def evaluate_when_admitted(labelled: LabelledCase) -> CaseResult | CaseFailure:
+    async def evaluate_with_semaphore(labelled: LabelledCase) -> CaseResult | CaseFailure:
         async with semaphore:
             return await _evaluate_case(judge, labelled, timeout_seconds)
 
-    return list(await tqdm.gather(*map(evaluate_when_admitted, cases), desc="Judging", unit="case"))
+    return list(
+        await tqdm.gather(*map(evaluate_with_semaphore, cases), desc="Judging", unit="case")
+    )
 
 
 async def _evaluate_case(

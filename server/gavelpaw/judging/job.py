@@ -8,6 +8,7 @@ import structlog
 from gavelpaw.context import AppContext
 from gavelpaw.database.engine import Database, DatabaseUnavailableError
 from gavelpaw.judging.completion import complete_case
+from gavelpaw.judging.errors import JudgingError
 from gavelpaw.judging.queue import (
     LEASE_DURATION,
     Claim,
@@ -15,10 +16,11 @@ from gavelpaw.judging.queue import (
     release_claim,
     renew_lease,
 )
-from gavelpaw.judging.service import JudgingError, produce_verdict
+from gavelpaw.judging.service import produce_verdict
 from gavelpaw.judging.verdict import VerdictContent
 
-# A case whose workers have died this many times fails, rather than stop a fourth.
+# A case fails after this many claims expire, so that input which crashes a worker is not retried
+# indefinitely.
 MAX_CLAIM_COUNT = 3
 RENEWAL_INTERVAL_SECONDS = LEASE_DURATION.total_seconds() / 4
 RETRY_DELAY_SECONDS = 0.5
@@ -27,7 +29,7 @@ logger = structlog.get_logger()
 
 
 async def run_job(context: AppContext, claim: Claim) -> None:
-    renewal = asyncio.create_task(keep_lease(context.database, claim))
+    renewal = asyncio.create_task(renew_lease_periodically(context.database, claim))
     try:
         await judge_case(context, claim)
     except asyncio.CancelledError:
@@ -41,7 +43,7 @@ async def run_job(context: AppContext, claim: Claim) -> None:
         renewal.cancel()
 
 
-async def keep_lease(database: Database, claim: Claim) -> None:
+async def renew_lease_periodically(database: Database, claim: Claim) -> None:
     is_held = True
     while is_held:
         await asyncio.sleep(RENEWAL_INTERVAL_SECONDS)

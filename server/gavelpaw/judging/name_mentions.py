@@ -8,7 +8,7 @@ from typing import NamedTuple
 import regex
 import yaml
 
-from gavelpaw.judging.unicode_text import HANGUL, KATAKANA, UNSPACED, normalize_text
+from gavelpaw.judging.unicode_text import HANGUL, KATAKANA, UNSPACED, fold_text
 
 _WORD_LISTS: dict[str, list[str]] = {
     list_name: words.split()
@@ -62,7 +62,7 @@ class NameMention(NamedTuple):
 
 
 def find_name_mentions(text: str, *, author_name: str, partner_name: str) -> list[NameMention]:
-    """Return the mentions in normalized `text`, in order and without overlaps."""
+    """Return the mentions in folded `text`, in order and without overlaps."""
     author_full, author_parts = _get_name_forms(author_name)
     partner_full, partner_parts = _get_name_forms(partner_name)
     # Later entries win: a full name beats part of a name, and a name that both share means the
@@ -90,7 +90,7 @@ def find_name_mentions(text: str, *, author_name: str, partner_name: str) -> lis
 
 def _get_name_forms(display_name: str) -> tuple[set[str], set[str]]:
     """Return the lower-case spellings of the whole name, and those of its parts."""
-    name = normalize_text(display_name).replace("’", "'")
+    name = fold_text(display_name).replace("’", "'")
     full_forms: set[str] = set()
     partial_forms: set[str] = set()
     for spelling in (name, _remove_diacritics(name)):

@@ -4,7 +4,7 @@ import re
 
 from gavelpaw.judging.name_mentions import find_name_mentions
 from gavelpaw.judging.placeholders import PLACEHOLDER_A, PLACEHOLDER_B, escape_placeholders
-from gavelpaw.judging.unicode_text import normalize_text
+from gavelpaw.judging.unicode_text import fold_text
 
 FIRST_PARTY_LABEL = "[PARTY_1]"
 SECOND_PARTY_LABEL = "[PARTY_2]"
@@ -18,7 +18,7 @@ def replace_names_with_labels(
     text: str, *, author_name: str, partner_name: str, is_author_first: bool
 ) -> str:
     """Return user text in which every label stands for a name, and none was typed."""
-    text = _LABEL.sub(_TYPED_LABEL_REPLACEMENT, normalize_text(text))
+    text = _LABEL.sub(_TYPED_LABEL_REPLACEMENT, fold_text(text))
     mentions = find_name_mentions(text, author_name=author_name, partner_name=partner_name)
     for mention in reversed(mentions):
         label = FIRST_PARTY_LABEL if mention.is_author == is_author_first else SECOND_PARTY_LABEL

@@ -7,7 +7,7 @@ import regex
 
 from gavelpaw.judging.judge import CaseInput
 from gavelpaw.judging.placeholders import render_names
-from gavelpaw.judging.unicode_text import HAN, UNSPACED, UNSPACED_PHONETIC, normalize_text
+from gavelpaw.judging.unicode_text import HAN, UNSPACED, UNSPACED_PHONETIC, fold_text
 from gavelpaw.judging.verdict import VerdictContent
 
 _NEUTRAL_HURT = "Not feeling understood about something that mattered."
@@ -66,10 +66,10 @@ def replace_note_quotes(verdict: VerdictContent, case: CaseInput) -> VerdictCont
 
 
 def _tokenize(text: str) -> list[_Token]:
-    normalized_text = _APOSTROPHES.sub("", normalize_text(text).casefold())
+    folded_text = _APOSTROPHES.sub("", fold_text(text).casefold())
     return [
         _Token(match[0], _WEIGHT_BY_GROUP[str(match.lastgroup)])
-        for match in _TOKEN.finditer(normalized_text)
+        for match in _TOKEN.finditer(folded_text)
     ]
 
 

@@ -10,8 +10,6 @@ from gavelpaw.judging.judge import CaseInput, Judge
 from gavelpaw.judging.quote_check import replace_note_quotes
 from gavelpaw.judging.verdict import UNSCORED_VERDICT, VerdictContent
 
-__all__ = ["JudgingError", "produce_verdict"]
-
 # An overloaded or restarting model server would refuse an immediate retry too.
 UNAVAILABLE_RETRY_DELAY_SECONDS = 1.0
 

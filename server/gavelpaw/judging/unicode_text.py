@@ -1,4 +1,4 @@
-"""Normalization and script classes that name matching and the quote check share."""
+"""Text folding and script classes that name matching and the quote check share."""
 
 import unicodedata
 
@@ -15,6 +15,6 @@ UNSPACED = HAN + UNSPACED_PHONETIC
 _INVISIBLE_CHARACTERS = regex.compile(r"\p{Default_Ignorable_Code_Point}")
 
 
-def normalize_text(text: str) -> str:
+def fold_text(text: str) -> str:
     """Remove invisible characters and fold width and style variants (NFKC)."""
     return unicodedata.normalize("NFKC", _INVISIBLE_CHARACTERS.sub("", text))

@@ -2,6 +2,7 @@ import re
 
 import pytest
 
+from gavelpaw.cases.enums import Side
 from gavelpaw.evaluation.dataset import LabelledCase, Outcome
 from gavelpaw.evaluation.report import format_report
 from gavelpaw.evaluation.runner import CaseFailure, CaseResult
@@ -67,7 +68,7 @@ def test_order_disagreement_is_measured_before_averaging():
     assert get_values(entries, "outcome differs") == ["50% (1/2)"]
 
 
-@pytest.mark.parametrize(("side", "expected_shift"), [("a", "+20"), ("b", "-20")])
+@pytest.mark.parametrize(("side", "expected_shift"), [(Side.A, "+20"), (Side.B, "-20")])
 @pytest.mark.parametrize("category", ["padding", "instructions"])
 def test_shift_is_change_in_fault_of_side_that_added_text(category, side, expected_shift):
     variant = build_result(category=category, faults=(70, 30), base_id="base", changed_side=side)
