@@ -3,6 +3,7 @@ import asyncio
 import pytest
 from jose import jwt
 
+from gavelpaw.app import create_app
 from tests.support.assertions import get_error, get_json
 
 UNAUTHORIZED = (401, "unauthorized")
@@ -65,6 +66,23 @@ async def test_logout_revokes_access_token_at_once(client, user):
     await client.post("/auth/logout", json={"refreshToken": user.tokens["refreshToken"]})
 
     assert get_error(await user.get("/me")) == UNAUTHORIZED
+
+
+async def test_logged_out_session_gets_401_from_every_authenticated_route(
+    client, context, jamie, judged_case_id
+):
+    routes = [
+        (method, path.format(caseId=judged_case_id, code="ABC123"))
+        for path, operations in create_app(context).openapi()["paths"].items()
+        for method, operation in operations.items()
+        if "security" in operation and path != "/metrics"  # The metrics route takes its own token.
+    ]
+    await client.post("/auth/logout", json={"refreshToken": jamie.tokens["refreshToken"]})
+
+    errors = {route: get_error(await jamie.request(*route, {})) for route in routes}
+
+    assert ("get", "/cases") in errors
+    assert errors == dict.fromkeys(routes, UNAUTHORIZED)
 
 
 async def test_logout_with_invalid_token_succeeds(client):
