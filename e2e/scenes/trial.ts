@@ -37,6 +37,18 @@ export const trialScenes: SceneGroup = {
       },
     },
     {
+      id: 'turn-b-restored',
+      description: 'Second turn, after a restart',
+      arrange: async (phone, content) => {
+        await openHandover(phone, content);
+        await phone.form.writeTurnB(content);
+        await phone.restart();
+        await phone.tap(/Unfinished one-phone trial$/);
+        await phone.tap(/let me write$/);
+        await phone.expectText('Your side is saved');
+      },
+    },
+    {
       id: 'cancel',
       description: 'Cancelling the trial',
       arrange: async (phone, content) => {

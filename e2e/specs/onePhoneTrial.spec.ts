@@ -9,7 +9,9 @@ test.beforeEach(async ({ phone, couple }) => {
   await phone.form.finishTurnA();
 });
 
-test('a restart during Turn B returns to the handover and keeps both sides', async ({ phone }) => {
+test('a restart during Turn B returns to the handover and keeps both sides hidden', async ({
+  phone,
+}) => {
   await phone.form.writeTurnB();
 
   await phone.restart();
@@ -18,10 +20,12 @@ test('a restart during Turn B returns to the handover and keeps both sides', asy
   await phone.expectText('no peeking');
   await phone.expectAbsent(statement);
   await phone.tap('I’m Riley');
-  await phone.form.expectStatement(reply);
+  await phone.expectText('Your side is saved');
+  await phone.expectAbsent(reply);
   await phone.tap('Ask Judge Miso');
   await phone.case.expandStatements();
   await phone.expectText(statement);
+  await phone.expectText(reply);
 });
 
 test('going back from Turn B never shows Turn A', async ({ phone }) => {
