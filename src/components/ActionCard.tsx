@@ -3,11 +3,11 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { sizes, spacing, type Tone } from '@/theme';
 
+import { AccessoryRow } from './AccessoryRow';
 import { AppText } from './AppText';
 import { Card, PressableCard } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Column } from './Stack';
 
 interface ActionCardProps {
   icon: IconName;
@@ -35,22 +35,19 @@ export function ActionCard({
   isDisabled = false,
   style,
 }: ActionCardProps) {
-  const hasChevron = onPress !== undefined && !isDisabled;
+  const hasChevron = onPress !== undefined && !isDisabled && accessory === undefined;
   const content = (
     <>
       <IconTile icon={icon} tone={tone} />
-      <Column isFlexible>
+      <AccessoryRow accessory={accessory}>
         <AppText variant="bodyBold" color={isDisabled ? 'textSecondary' : 'text'}>
           {title}
         </AppText>
         <AppText variant="small" color="textSecondary">
           {subtitle}
         </AppText>
-      </Column>
-      {accessory ??
-        (hasChevron && (
-          <Icon name="chevron-forward" color="textSecondary" size={sizes.iconSmall} />
-        ))}
+      </AccessoryRow>
+      {hasChevron && <Icon name="chevron-forward" color="textSecondary" size={sizes.iconSmall} />}
     </>
   );
 

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { type ColorName, type TextVariant, typography, useTheme } from '@/theme';
@@ -16,6 +17,9 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 1.7,
 };
 
+/** False inside a shared image, which must not depend on the sender's text size. */
+export const FontScalingContext = createContext(true);
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -24,8 +28,10 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  const allowFontScaling = use(FontScalingContext);
   return (
     <Text
+      allowFontScaling={allowFontScaling}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[
         typography[variant],

@@ -3,6 +3,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { createThemedStyles, radius, spacing } from '@/theme';
 
@@ -25,6 +26,7 @@ export function Dialog({ isVisible, title, message, mood, onClose, children }: D
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isCompact = useIsCompactLayout();
   const isForeground = useIsForeground();
 
   return (
@@ -44,13 +46,18 @@ export function Dialog({ isVisible, title, message, mood, onClose, children }: D
         ]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <ScrollView bounces={false} style={styles.sheet} contentContainerStyle={styles.content}>
+        <ScrollView
+          bounces={false}
+          persistentScrollbar
+          style={styles.sheet}
+          contentContainerStyle={styles.content}
+        >
           <Column align="center" gap="sm">
-            {mood && <MascotPortrait mood={mood} size={96} />}
+            {mood && !isCompact && <MascotPortrait mood={mood} size={96} />}
             <AppText role="heading" variant="title" isCentered>
               {title}
             </AppText>
-            <AppText color="textSecondary" isCentered>
+            <AppText variant={isCompact ? 'small' : 'body'} color="textSecondary" isCentered>
               {message}
             </AppText>
           </Column>

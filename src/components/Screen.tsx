@@ -3,13 +3,14 @@ import { RefreshControl, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { createThemedStyles, spacing } from '@/theme';
 
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
 interface ScreenProps extends ScreenFrameProps {
-  /** Stays visible below the content and above the keyboard. */
+  /** Stays visible above the keyboard, except with large text, where it scrolls with the content. */
   footer?: ReactNode;
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
@@ -19,21 +20,23 @@ export function Screen({ footer, onRefresh, children, ...frameProps }: ScreenPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshControlProps = useRefreshControl(onRefresh);
+  const isFooterFixed = !useIsLargeText() && footer !== undefined;
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <ScreenFrame {...frameProps}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + spacing.xxl}
+        bottomOffset={(isFooterFixed ? footerHeight : 0) + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <RefreshControl {...refreshControlProps} />}
         contentContainerStyle={styles.scrollContent}
       >
-        <View style={[styles.content, { marginBottom: footer ? 0 : insets.bottom }]}>
+        <View style={[styles.content, { marginBottom: isFooterFixed ? 0 : insets.bottom }]}>
           {children}
+          {!isFooterFixed && footer}
         </View>
       </KeyboardAwareScrollView>
-      {footer && (
+      {isFooterFixed && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/theme';
+import { MAX_HEADER_FONT_SCALE, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -24,7 +24,14 @@ export function ScreenHeader({ title, action }: ScreenHeaderProps) {
         accessibilityLabel={t('back')}
         onPress={() => navigation.goBack()}
       />
-      <AppText role="heading" variant="button" isCentered numberOfLines={2} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="button"
+        isCentered
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View style={styles.action}>{action}</View>

@@ -7,7 +7,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/services/ServicesContext';
 import { createThemedStyles, radius, spacing } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText, FontScalingContext } from './AppText';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Screen } from './Screen';
@@ -49,15 +49,17 @@ export function ShareImageScreen({ title, tagline, options, children }: ShareIma
       <View style={styles.preview}>
         {/* Android captures only a view that is not collapsed and has an opaque background. */}
         <View ref={imageRef} collapsable={false} style={styles.image}>
-          {children}
-          <Column>
-            <AppText variant="heading" color="onInverse" isCentered>
-              {t('appName')}
-            </AppText>
-            <AppText variant="caption" color="onInverse" isCentered>
-              {tagline}
-            </AppText>
-          </Column>
+          <FontScalingContext value={false}>
+            {children}
+            <Column>
+              <AppText variant="heading" color="onInverse" isCentered>
+                {t('appName')}
+              </AppText>
+              <AppText variant="caption" color="onInverse" isCentered>
+                {tagline}
+              </AppText>
+            </Column>
+          </FontScalingContext>
         </View>
       </View>
       {options}

@@ -14,6 +14,9 @@ export const sizes = {
   borderEmphasis: 2,
 } as const;
 
+/** The font scale limit of a header bar's text, which has little room. */
+export const MAX_HEADER_FONT_SCALE = 1.3;
+
 const HEADING_FONT = 'Fraunces-SemiBold';
 const BODY_FONT = 'Nunito-Medium';
 const BOLD_FONT = 'Nunito-Bold';

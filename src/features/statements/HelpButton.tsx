@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { PressableScale } from '@/components/PressableScale';
-import { createThemedStyles, radius, sizes, spacing } from '@/theme';
+import { createThemedStyles, MAX_HEADER_FONT_SCALE, radius, sizes, spacing } from '@/theme';
 
 export function HelpButton() {
   const { t } = useTranslation('writing');
@@ -15,7 +15,7 @@ export function HelpButton() {
       onPress={() => navigation.navigate('Help')}
       style={styles.button}
     >
-      <AppText variant="smallBold" color="primary">
+      <AppText variant="smallBold" color="primary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {t('help')}
       </AppText>
     </PressableScale>

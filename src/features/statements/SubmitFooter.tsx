@@ -40,7 +40,7 @@ export function SubmitFooter({
     compute: (values) =>
       (schema.safeParse(values).error?.issues[0]?.path[0] ?? null) as FieldName | null,
   });
-  // With large text or a small screen, the status and the keyboard would cover the field.
+  // On a small screen, the status and the keyboard would cover the field.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isStatusHidden = useIsCompactLayout() && isKeyboardVisible;
   const isBlocked = blocker !== undefined && !isPending;

@@ -24,6 +24,8 @@ const SLIDE_DURATION_MS = 750;
 function FaultFigure({ participant, percent }: { participant: Participant; percent: number }) {
   const { name, tone } = participant;
   const isCompact = useIsCompactLayout();
+  // A three-digit figure needs the avatar's width.
+  const hasAvatar = !isCompact && participant.faultPercent < 100;
   const isTrailing = tone === 'partner';
   return (
     <Row
@@ -32,12 +34,12 @@ function FaultFigure({ participant, percent }: { participant: Participant; perce
       align="flex-end"
       style={isTrailing && { flexDirection: 'row-reverse' }}
     >
-      {!isCompact && <Avatar name={name} tone={tone} />}
+      {hasAvatar && <Avatar name={name} tone={tone} />}
       <Column isFlexible align={isTrailing ? 'flex-end' : 'flex-start'}>
         <AppText variant="small" color="textSecondary" numberOfLines={1}>
           {name}
         </AppText>
-        <AppText variant="display" color={tone} numberOfLines={1} adjustsFontSizeToFit>
+        <AppText variant="display" color={tone} numberOfLines={1}>
           {`${percent}%`}
         </AppText>
       </Column>

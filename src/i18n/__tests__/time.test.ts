@@ -4,7 +4,7 @@ const NOW = new Date(2027, 0, 11, 0, 30).getTime();
 const createTimestamp = (offsetMinutes) => new Date(NOW + offsetMinutes * 60_000).toISOString();
 
 it.each([
-  [312, '5h 12m'],
+  [312, '5h\u00a012m'],
   [1440, '24h'],
   [59, '59m'],
   [-5, '1m'],
@@ -13,9 +13,9 @@ it.each([
 });
 
 it.each([
-  [7 * 1440 - 1, '7 days left'],
-  [1440, '1 day left'],
-  [1439, '23 hours left'],
+  [7 * 1440 - 1, '7\u00a0days\u00a0left'],
+  [1440, '1\u00a0day\u00a0left'],
+  [1439, '23\u00a0hours\u00a0left'],
 ])('formats %d remaining minutes as %s', (offsetMinutes, expectedText) => {
   expect(formatTimeLeft(createTimestamp(offsetMinutes), NOW)).toBe(expectedText);
 });

@@ -15,6 +15,7 @@ import { useDraftSummaries } from '@/features/drafts/useDraftSummaries';
 import { useEnergyQuery } from '@/features/energy/useEnergyQuery';
 import { NotificationsDeniedBanner } from '@/features/notifications/NotificationsDeniedBanner';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ScreenProps } from '@/navigation/RootStack';
 import { spacing } from '@/theme';
 
@@ -35,6 +36,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const drafts = useDraftSummaries(casesQuery.data?.items);
   const { now } = energyQuery;
   const isUnlinked = profile?.partner === null;
+  const ShortcutLayout = useIsLargeText() ? Column : Row;
   const StatusLayout = isCompact ? Column : Row;
 
   const refreshAll = () =>
@@ -98,7 +100,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         subtitle={t(isUnlinked ? 'linkFirst' : 'fileComplaintHint')}
         onPress={() => navigation.navigate(isUnlinked ? 'LinkPartner' : 'FileComplaint')}
       />
-      <Row gap="md" align="stretch">
+      <ShortcutLayout gap="md" align="stretch">
         <ShortcutCard
           icon="phone-portrait-outline"
           tone="partner"
@@ -113,7 +115,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           hint={isUnlinked ? t('recordBoardHint') : undefined}
           onPress={() => navigation.navigate('RecordBoard')}
         />
-      </Row>
+      </ShortcutLayout>
       {!isCaseListFirst && caseList}
       <DraftList drafts={drafts} onOpen={openDraft} />
     </Screen>

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
   },
-  empty: { alignItems: 'center' },
+  empty: { alignItems: 'center', justifyContent: 'center' },
 });

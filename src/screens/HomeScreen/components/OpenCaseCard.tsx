@@ -67,12 +67,7 @@ export function OpenCaseCard({ caseSummary, now, onPress }: OpenCaseCardProps) {
   if (needsReply) {
     labelParts.push(t('cases.reply'));
     accessory = (
-      <AppText
-        variant="bodyBold"
-        color="onPrimary"
-        maxFontSizeMultiplier={1.3}
-        style={styles.replyLabel}
-      >
+      <AppText variant="bodyBold" color="onPrimary" style={styles.replyLabel}>
         {t('cases.reply')}
       </AppText>
     );

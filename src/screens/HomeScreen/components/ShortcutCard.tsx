@@ -3,6 +3,7 @@ import { PressableCard } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Column } from '@/components/Stack';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing, type Tone } from '@/theme';
 
 interface ShortcutCardProps {
@@ -14,12 +15,13 @@ interface ShortcutCardProps {
 }
 
 export function ShortcutCard({ icon, tone, label, hint, onPress }: ShortcutCardProps) {
+  const isLargeText = useIsLargeText();
   return (
     <PressableCard
       accessibilityLabel={label}
       accessibilityHint={hint}
       onPress={onPress}
-      style={{ flex: 1, gap: spacing.sm }}
+      style={{ flex: isLargeText ? undefined : 1, gap: spacing.sm }}
     >
       <IconTile icon={icon} tone={tone} />
       <Column>

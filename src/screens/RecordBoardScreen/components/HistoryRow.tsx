@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CaseSummary } from '@/api/generated';
+import { AccessoryRow } from '@/components/AccessoryRow';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Divider } from '@/components/Divider';
 import { PressableScale } from '@/components/PressableScale';
-import { Column } from '@/components/Stack';
 import { getSideTone } from '@/features/cases/participants';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatDay } from '@/i18n/time';
 import { createThemedStyles, radius, spacing, type Tone } from '@/theme';
 
@@ -42,6 +43,7 @@ export function HistoryRow({ caseSummary, now, isFirst, isLast, onPress }: Histo
   const { t } = useTranslation('board');
   const styles = useStyles();
   const { title, mode, createdAt, judgedAt, isReconciled } = caseSummary;
+  const isLargeText = useIsLargeText();
   const outcome = getOutcome(caseSummary, t);
   const details = [
     formatDay(judgedAt ?? createdAt, now),
@@ -56,13 +58,12 @@ export function HistoryRow({ caseSummary, now, isFirst, isLast, onPress }: Histo
         onPress={onPress}
         style={styles.row}
       >
-        <Column isFlexible>
+        <AccessoryRow accessory={<Badge {...outcome} style={!isLargeText && styles.badge} />}>
           <AppText variant="bodyBold">{title}</AppText>
           <AppText variant="small" color="textSecondary">
             {details.join(' · ')}
           </AppText>
-        </Column>
-        <Badge {...outcome} style={styles.badge} />
+        </AccessoryRow>
       </PressableScale>
       {!isLast && <Divider />}
     </View>
@@ -81,6 +82,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', paddingVertical: spacing.md },
   badge: { maxWidth: '42%' },
 }));
