@@ -84,7 +84,7 @@ class ModelJudge:
         A failed call does not cancel the others, since any of them may still report a safety risk.
         """
         side_a, side_b = case.statement_a, case.statement_b
-        calls = (
+        calls: tuple[Awaitable[_CallResult], ...] = (
             self._score_statements(side_a, side_b),
             self._score_statements(side_b, side_a),
             self._classify_note(side_a, partner=side_b),
