@@ -1,7 +1,9 @@
 import pytest
+from sqlalchemy import delete
 
+from gavelpaw.rate_limits.models import RateLimitCounter
 from tests.support.assertions import get_error, get_json
-from tests.support.databases import dump_database
+from tests.support.databases import dump_database, execute_statement
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -47,13 +49,20 @@ async def test_cross_origin_requests_are_not_allowed(client):
     assert "Access-Control-Allow-Origin" not in response.headers
 
 
+async def dump_without_rate_limits(database):
+    await execute_statement(database, delete(RateLimitCounter))
+    return await dump_database(database)
+
+
 @pytest.mark.parametrize(
     ("text", "expected"), [("i want to kill myself", True), ("This is killing me", False)]
 )
-async def test_safety_check_answers_and_stores_nothing(database, user, text, expected):
-    dump = await dump_database(database)
+async def test_safety_check_answers_and_stores_neither_text_nor_result(
+    database, user, text, expected
+):
+    dump = await dump_without_rate_limits(database)
 
     response = await user.post("/safety-checks", {"texts": ["", text]})
 
     assert get_json(response) == {"isSupportSuggested": expected}
-    assert await dump_database(database) == dump
+    assert await dump_without_rate_limits(database) == dump
