@@ -8,6 +8,7 @@ from uuid import UUID
 from gavelpaw.realtime.events import Event, EventType
 
 CONNECTED_EVENT = Event(type=EventType.CONNECTED)
+MAX_CONCURRENT_SOCKET_READS = 2
 
 
 class Subscription:
@@ -33,6 +34,8 @@ class EventHub:
     def __init__(self) -> None:
         self._subscriptions: dict[UUID | None, set[Subscription]] = {}
         self.is_connected = False
+        # After a reconnect every socket reads at once. Requests must not queue behind them all.
+        self.socket_read_semaphore = asyncio.Semaphore(MAX_CONCURRENT_SOCKET_READS)
 
     @contextmanager
     def subscribe(self, user_id: UUID | None) -> Iterator[Subscription]:

@@ -89,9 +89,10 @@ async def forward_events(
         while True:
             events = await subscription.receive_events()
             try:
-                if any(event.type in SESSION_EVENT_TYPES for event in events):
-                    await require_active_session(context.database, claims)
-                messages = await build_messages(claims.user_id, events)
+                async with context.event_hub.socket_read_semaphore:
+                    if any(event.type in SESSION_EVENT_TYPES for event in events):
+                        await require_active_session(context.database, claims)
+                    messages = await build_messages(claims.user_id, events)
             except DatabaseUnavailableError:
                 await asyncio.sleep(RETRY_DELAY_SECONDS)
                 subscription.put(CONNECTED_EVENT)

@@ -2,7 +2,9 @@ import asyncio
 from contextlib import asynccontextmanager
 
 import pytest
+from sqlalchemy import text
 
+from gavelpaw.realtime.hub import MAX_CONCURRENT_SOCKET_READS
 from tests.faults.invariants import select_rows
 from tests.support.assertions import get_error, get_json, wait_until
 from tests.support.payloads import build_complaint, build_one_phone_case, build_reply
@@ -112,6 +114,24 @@ async def test_connections_cut_during_writes_lose_and_repeat_nothing(
 
     statuses = await select_rows(database, "SELECT status, count(*) FROM cases GROUP BY status")
     assert statuses == [("judged", 30)]
+
+
+async def test_blocked_socket_reads_leave_connections_for_requests(
+    database, deployment, transport, jamie, awaiting_case_id, open_socket
+):
+    transport.route_to(deployment.processes[0])
+    waiting_query = "SELECT pid FROM pg_locks WHERE NOT granted"
+
+    async with database.begin() as session:
+        await session.execute(text("LOCK TABLE verdicts"))
+        for _ in range(20):
+            await open_socket(f"/cases/{awaiting_case_id}", jamie.access_token)
+        await wait_until(lambda: select_rows(database, waiting_query))
+        response = await jamie.get("/me")
+        waiting_connections = await select_rows(database, waiting_query)
+
+    assert response.status_code == 200
+    assert len(waiting_connections) <= MAX_CONCURRENT_SOCKET_READS
 
 
 async def wait_for_transaction(database, *, unless_done):
