@@ -7,6 +7,7 @@ module.exports = {
   apiImport: 'baseApi',
   outputFile: './src/api/generated.ts',
   exportName: 'generatedApi',
+  prettierConfigFile: './.prettierrc.json',
   flattenArg: true,
   encodePathParams: true,
   filterEndpoints: (_name, { operation }) =>

@@ -14,9 +14,7 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({ url: `/cases`, method: 'POST', body: queryArg }),
     }),
     getCase: build.query<GetCaseApiResponse, GetCaseApiArg>({
-      query: (queryArg) => ({
-        url: `/cases/${encodeURIComponent(String(queryArg))}`,
-      }),
+      query: (queryArg) => ({ url: `/cases/${encodeURIComponent(String(queryArg))}` }),
     }),
     removeCase: build.mutation<RemoveCaseApiResponse, RemoveCaseApiArg>({
       query: (queryArg) => ({
@@ -81,28 +79,16 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({ url: `/me/export` }),
     }),
     changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
-      query: (queryArg) => ({
-        url: `/me/password`,
-        method: 'POST',
-        body: queryArg,
-      }),
+      query: (queryArg) => ({ url: `/me/password`, method: 'POST', body: queryArg }),
     }),
     getEnergy: build.query<GetEnergyApiResponse, GetEnergyApiArg>({
       query: () => ({ url: `/energy` }),
     }),
     claimAdReward: build.mutation<ClaimAdRewardApiResponse, ClaimAdRewardApiArg>({
-      query: (queryArg) => ({
-        url: `/energy/ad`,
-        method: 'POST',
-        body: queryArg,
-      }),
+      query: (queryArg) => ({ url: `/energy/ad`, method: 'POST', body: queryArg }),
     }),
     redeemPurchase: build.mutation<RedeemPurchaseApiResponse, RedeemPurchaseApiArg>({
-      query: (queryArg) => ({
-        url: `/energy/purchase`,
-        method: 'POST',
-        body: queryArg,
-      }),
+      query: (queryArg) => ({ url: `/energy/purchase`, method: 'POST', body: queryArg }),
     }),
     getBoard: build.query<GetBoardApiResponse, GetBoardApiArg>({
       query: () => ({ url: `/board` }),
@@ -121,54 +107,28 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/signup`,
-        method: 'POST',
-        body: queryArg,
-      }),
+      query: (queryArg) => ({ url: `/auth/signup`, method: 'POST', body: queryArg }),
     }),
     logIn: build.mutation<LogInApiResponse, LogInApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/login`,
-        method: 'POST',
-        body: queryArg,
-      }),
+      query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg }),
     }),
     refreshTokens: build.mutation<RefreshTokensApiResponse, RefreshTokensApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/refresh`,
-        method: 'POST',
-        body: queryArg,
-      }),
+      query: (queryArg) => ({ url: `/auth/refresh`, method: 'POST', body: queryArg }),
     }),
     logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/logout`,
-        method: 'POST',
-        body: queryArg,
-      }),
+      query: (queryArg) => ({ url: `/auth/logout`, method: 'POST', body: queryArg }),
     }),
     requestSignInCode: build.mutation<RequestSignInCodeApiResponse, RequestSignInCodeApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/sign-in-codes`,
-        method: 'POST',
-        body: queryArg,
-      }),
+      query: (queryArg) => ({ url: `/auth/sign-in-codes`, method: 'POST', body: queryArg }),
     }),
     verifySignInCode: build.mutation<VerifySignInCodeApiResponse, VerifySignInCodeApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/sign-in-codes/verify`,
-        method: 'POST',
-        body: queryArg,
-      }),
+      query: (queryArg) => ({ url: `/auth/sign-in-codes/verify`, method: 'POST', body: queryArg }),
     }),
     issueLinkCode: build.mutation<IssueLinkCodeApiResponse, IssueLinkCodeApiArg>({
       query: () => ({ url: `/links/code`, method: 'POST' }),
     }),
     getInviter: build.query<GetInviterApiResponse, GetInviterApiArg>({
-      query: (queryArg) => ({
-        url: `/links/${encodeURIComponent(String(queryArg))}`,
-      }),
+      query: (queryArg) => ({ url: `/links/${encodeURIComponent(String(queryArg))}` }),
     }),
     createLink: build.mutation<CreateLinkApiResponse, CreateLinkApiArg>({
       query: (queryArg) => ({ url: `/links`, method: 'POST', body: queryArg }),
@@ -177,11 +137,7 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({ url: `/links`, method: 'DELETE' }),
     }),
     checkSafety: build.mutation<CheckSafetyApiResponse, CheckSafetyApiArg>({
-      query: (queryArg) => ({
-        url: `/safety-checks`,
-        method: 'POST',
-        body: queryArg,
-      }),
+      query: (queryArg) => ({ url: `/safety-checks`, method: 'POST', body: queryArg }),
     }),
     subscribeToEvents: build.query<SubscribeToEventsApiResponse, SubscribeToEventsApiArg>({
       query: () => ({ url: `/events` }),

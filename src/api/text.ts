@@ -16,6 +16,8 @@ export const TEXT_LIMITS = {
   privateNote: { min: 0, max: 500 },
 } satisfies Record<string, LengthLimits>;
 
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
 /** Applies the server's normalisation, so that both count the same string. */
 function normalizeText(text: string): string {
   return text.trim().normalize('NFC');
@@ -37,8 +39,10 @@ export function createTextSchema(limits: LengthLimits) {
     .string()
     .overwrite(normalizeText)
     .superRefine((text, context) => {
-      const length = countCharacters(text);
-      const message = describeLengthError(length, limits);
-      if (message !== undefined) context.addIssue(length === 0 ? i18n.t('required') : message);
+      const isMissing = limits.min > 0 && !VISIBLE_CHARACTER_PATTERN.test(text);
+      const message = isMissing
+        ? i18n.t('required')
+        : describeLengthError(countCharacters(text), limits);
+      if (message !== undefined) context.addIssue(message);
     });
 }

@@ -38,6 +38,12 @@ it('parses to trimmed NFC text', () => {
   expect(createTextSchema(TEXT_LIMITS.title).parse('  cafe\u0301 ')).toBe('caf\u00e9');
 });
 
+it('treats text without a visible character as missing', () => {
+  const { error } = createTextSchema(TEXT_LIMITS.displayName).safeParse('\u3164\u200b');
+
+  expect(error.issues[0].message).toBe('Please fill this in');
+});
+
 it('says how many characters are over the limit', () => {
   const { error } = createTextSchema(TEXT_LIMITS.title).safeParse('😾'.repeat(42));
 

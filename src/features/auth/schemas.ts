@@ -8,8 +8,12 @@ const MAX_AGE = 120;
 
 const emailSchema = z
   .string()
-  .trim()
-  .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, i18n.t('auth:emailInvalid'));
+  // Contact apps wrap a copied address in invisible format characters.
+  .overwrite((text) => text.replace(/\p{Cf}/gu, '').trim())
+  .regex(
+    /^[^\s@<>()[\],;:"\\]+@[^\s@<>()[\],;:"\\.]+(\.[^\s@<>()[\],;:"\\.]+)+$/,
+    i18n.t('auth:emailInvalid'),
+  );
 
 export const existingPasswordSchema = z.string().min(1, i18n.t('auth:passwordRequired'));
 

@@ -6,9 +6,9 @@ import type { CaseDetail } from '@/api/generated';
 import { ConfirmButton } from '@/components/ConfirmButton';
 import { showToast } from '@/components/showToast';
 
-function getRemovalEffect({ mode, canRetry, verdict }: CaseDetail) {
+function getRemovalEffect({ mode, status, expiresAt, verdict }: CaseDetail) {
   if (mode === 'onePhone') return 'onePhone';
-  if (canRetry) return 'retryable';
+  if (status === 'failed' && expiresAt !== null) return 'retryable';
   return verdict?.isScored ? 'scored' : 'unscored';
 }
 
