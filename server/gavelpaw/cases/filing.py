@@ -5,7 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from gavelpaw.cases.enums import CaseStatus, Side
-from gavelpaw.cases.models import Case, match_status
+from gavelpaw.cases.models import Case, build_status_filter
 from gavelpaw.cases.rules import REPLY_WINDOW, get_pending_deadline
 from gavelpaw.cases.schemas import CaseRequest, OnePhoneCaseRequest, RemoteCaseRequest
 from gavelpaw.cases.transitions import (
@@ -89,7 +89,7 @@ async def file_one_phone_case(
 async def require_no_awaiting_case(transaction: Transaction, *, couple_id: UUID) -> None:
     case = await transaction.session.scalar(
         select(Case)
-        .where(Case.couple_id == couple_id, match_status(CaseStatus.AWAITING_REPLY))
+        .where(Case.couple_id == couple_id, build_status_filter(CaseStatus.AWAITING_REPLY))
         .with_for_update(key_share=True)
     )
     if case is None:

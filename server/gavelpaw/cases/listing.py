@@ -8,7 +8,7 @@ from gavelpaw.auth.sessions import SESSION_QUERY
 from gavelpaw.auth.tokens import TokenClaims
 from gavelpaw.cases.base_query import VISIBLE_CASES_QUERY, resolve_base_fields
 from gavelpaw.cases.enums import CaseScope, CaseStatus
-from gavelpaw.cases.models import Case, CaseParticipant, match_status
+from gavelpaw.cases.models import Case, CaseParticipant, build_status_filter
 from gavelpaw.cases.schemas import CasePage, CaseSummary
 from gavelpaw.database.engine import Executor
 from gavelpaw.database.rows import convert_to_dicts
@@ -33,7 +33,7 @@ PAGE_QUERIES = {
     None: PAGE_QUERY,
     CaseScope.OPEN: PAGE_QUERY.where(CaseParticipant.is_open, IS_OVERDUE.is_not(True)),
     CaseScope.FINISHED: PAGE_QUERY.where(
-        ~match_status(CaseStatus.AWAITING_REPLY, CaseStatus.JUDGING) | IS_OVERDUE
+        ~build_status_filter(CaseStatus.AWAITING_REPLY, CaseStatus.JUDGING) | IS_OVERDUE
     ),
 }
 

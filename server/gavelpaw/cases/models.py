@@ -141,6 +141,6 @@ class StoredVerdict(Base):
     created_at: Mapped[datetime]
 
 
-def match_status(*statuses: CaseStatus) -> ColumnElement[bool]:
+def build_status_filter(*statuses: CaseStatus) -> ColumnElement[bool]:
     """Filter with inline values: a prepared statement cannot use a partial index otherwise."""
     return Case.status.in_([literal_column(f"'{status}'") for status in statuses])

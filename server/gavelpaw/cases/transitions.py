@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import delete, insert, select, update
 
 from gavelpaw.cases.enums import CaseStatus, Side, WithdrawalReason
-from gavelpaw.cases.models import Case, CaseParticipant, Statement, match_status
+from gavelpaw.cases.models import Case, CaseParticipant, Statement, build_status_filter
 from gavelpaw.cases.rules import resolve_status
 from gavelpaw.cases.schemas import StatementRequest
 from gavelpaw.database.transaction import Transaction
@@ -91,7 +91,7 @@ async def withdraw_couple_cases(transaction: Transaction, *, couple_id: UUID) ->
         select(Case)
         .where(
             Case.couple_id == couple_id,
-            match_status(CaseStatus.JUDGING) | Case.expires_at.is_not(None),
+            build_status_filter(CaseStatus.JUDGING) | Case.expires_at.is_not(None),
         )
         .order_by(Case.id)
         .with_for_update(key_share=True)

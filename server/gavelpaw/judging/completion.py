@@ -8,7 +8,7 @@ from gavelpaw.cases.rules import RETRY_WINDOW
 from gavelpaw.cases.transitions import erase_statements, record_case_change
 from gavelpaw.database.transaction import Transaction
 from gavelpaw.energy.wallets import refund_trial
-from gavelpaw.judging.queue import Claim, match_claim
+from gavelpaw.judging.queue import Claim, build_claim_filter
 from gavelpaw.judging.verdict import VerdictContent
 from gavelpaw.notifications import messages
 
@@ -18,7 +18,7 @@ async def complete_case(
 ) -> None:
     """Store `verdict`, or fail the case with a refund if it is None."""
     case = await transaction.session.scalar(
-        select(Case).where(match_claim(claim)).with_for_update(key_share=True)
+        select(Case).where(build_claim_filter(claim)).with_for_update(key_share=True)
     )
     if case is None:
         return

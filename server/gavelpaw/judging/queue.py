@@ -10,13 +10,13 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, bindparam, func, select, update
 
 from gavelpaw.cases.enums import CaseStatus, Side
-from gavelpaw.cases.models import Case, Statement, match_status
+from gavelpaw.cases.models import Case, Statement, build_status_filter
 from gavelpaw.database.engine import Database
 from gavelpaw.judging.judge import CaseInput, StatementInput
 
 LEASE_DURATION = timedelta(seconds=10)
 
-IS_QUEUED = match_status(CaseStatus.JUDGING)
+IS_QUEUED = build_status_filter(CaseStatus.JUDGING)
 # Materialized, so that the locking subquery runs exactly once and the limit holds.
 CLAIMABLE_CASES = (
     select(Case.id)
@@ -46,7 +46,7 @@ class Claim:
     claim_count: int
 
 
-def match_claim(claim: Claim) -> ColumnElement[bool]:
+def build_claim_filter(claim: Claim) -> ColumnElement[bool]:
     """Match the case unless it has left `judging` or another worker has claimed it since."""
     return IS_QUEUED & (Case.id == claim.case_id) & (Case.attempt_number == claim.attempt_number)
 
@@ -62,7 +62,7 @@ async def renew_lease(database: Database, claim: Claim) -> bool:
     async with database.connect() as connection:
         result = await connection.execute(
             update(Case)
-            .where(match_claim(claim))
+            .where(build_claim_filter(claim))
             .values(lease_expires_at=func.now() + LEASE_DURATION)
         )
     return result.rowcount == 1
@@ -73,7 +73,7 @@ async def release_claim(database: Database, claim: Claim) -> None:
     async with database.connect() as connection:
         await connection.execute(
             update(Case)
-            .where(match_claim(claim))
+            .where(build_claim_filter(claim))
             .values(lease_expires_at=None, claim_count=Case.claim_count - 1)
         )
 
@@ -91,7 +91,7 @@ async def read_case_input(database: Database, claim: Claim) -> CaseInput | None:
                 Statement.private_note,
             )
             .join(Statement, Statement.case_id == Case.id)
-            .where(match_claim(claim))
+            .where(build_claim_filter(claim))
         )
     rows = {row.side: row for row in result}
     if not rows:

@@ -74,7 +74,7 @@ async def close_overdue_cases(transaction: Transaction) -> int:
     return len(cases)
 
 
-def match_batch(column: TimeColumn, *, cutoff: datetime) -> ColumnElement[bool]:
+def build_batch_filter(column: TimeColumn, *, cutoff: datetime) -> ColumnElement[bool]:
     """Match up to `BATCH_SIZE` unlocked rows whose `column` is at or before `cutoff`."""
     primary_key = inspect(column.class_, raiseerr=True).primary_key
     batch = select(*primary_key).where(column <= cutoff).order_by(column).limit(BATCH_SIZE)
@@ -82,12 +82,12 @@ def match_batch(column: TimeColumn, *, cutoff: datetime) -> ColumnElement[bool]:
 
 
 async def prune_sessions(transaction: Transaction) -> int:
-    is_expired = match_batch(AuthSession.expires_at, cutoff=transaction.now)
+    is_expired = build_batch_filter(AuthSession.expires_at, cutoff=transaction.now)
     return await revoke_sessions(transaction, is_expired)
 
 
 async def prune_rows(transaction: Transaction, *, column: TimeColumn, retention: timedelta) -> int:
-    is_old = match_batch(column, cutoff=transaction.now - retention)
+    is_old = build_batch_filter(column, cutoff=transaction.now - retention)
     result = await transaction.session.scalars(
         delete(column.class_).where(is_old).returning(column)
     )
