@@ -18,13 +18,13 @@ VIOLATION_QUERIES = {
         WHERE status = 'judged' AND private_note IS NOT NULL""",
     "a case that ended without a verdict keeps no statement": """
         SELECT cases.id FROM cases JOIN statements ON statements.case_id = cases.id
-        WHERE status IN ('withdrawn', 'expired')""",
+        WHERE status IN ('withdrawn', 'expired') OR (status = 'failed' AND expires_at IS NULL)""",
     "an active couple has two members, and an inactive one has none": """
         SELECT couples.id FROM couples LEFT JOIN users ON users.couple_id = couples.id
         GROUP BY couples.id HAVING count(users.id) <> CASE WHEN is_active THEN 2 ELSE 0 END""",
     "an inactive couple has no unfinished case": """
         SELECT cases.id FROM cases JOIN couples ON couples.id = cases.couple_id
-        WHERE NOT is_active AND status IN ('awaitingReply', 'judging', 'failed')""",
+        WHERE NOT is_active AND (status = 'judging' OR expires_at IS NOT NULL)""",
 }
 # A wallet that has had a daily top-up is left out, since the amount of a top-up is not stored.
 UNBALANCED_WALLETS_QUERY = """
