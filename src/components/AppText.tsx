@@ -33,6 +33,7 @@ export function AppText({
     <Text
       allowFontScaling={allowFontScaling}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      lineBreakStrategyIOS="hangul-word"
       style={[
         typography[variant],
         { color: colors[color], maxWidth: '100%' },

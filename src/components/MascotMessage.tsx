@@ -31,7 +31,7 @@ export function MascotMessage({
   const isCompact = useIsCompactLayout();
   return (
     <Column align="center" gap="md">
-      <MascotPortrait mood={mood} tone={tone} size={isCompact ? 128 : 172} />
+      <MascotPortrait mood={mood} tone={tone} size={isCompact ? 96 : 172} />
       <AppText role="heading" variant={isCompact ? 'title' : titleVariant} isCentered>
         {title}
       </AppText>

@@ -24,8 +24,8 @@ const SLIDE_DURATION_MS = 750;
 function FaultFigure({ participant, percent }: { participant: Participant; percent: number }) {
   const { name, tone } = participant;
   const isCompact = useIsCompactLayout();
-  // A three-digit figure needs the avatar's width.
-  const hasAvatar = !isCompact && participant.faultPercent < 100;
+  // A three-digit figure needs the avatar's width, and the other side matches it.
+  const hasAvatar = !isCompact && ![0, 100].includes(participant.faultPercent);
   const isTrailing = tone === 'partner';
   return (
     <Row

@@ -53,7 +53,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
     else navigation.navigate(type === 'trial' ? 'OnePhoneTrial' : 'FileComplaint');
   }
 
-  // In a compact layout, a case below the shortcuts would be off screen.
+  // In a compact layout, a case or draft below the shortcuts would be off screen.
   const isCaseListFirst = isCompact && Boolean(casesQuery.data?.items.length);
   const caseList = (
     <OpenCaseList
@@ -64,6 +64,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       onRetry={() => void refreshAll()}
     />
   );
+  const draftList = <DraftList drafts={drafts} onOpen={openDraft} />;
 
   return (
     <Screen onRefresh={refreshAll}>
@@ -94,6 +95,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         />
       </StatusLayout>
       {isCaseListFirst && caseList}
+      {isCompact && draftList}
       <HeroCard
         mood={energyQuery.data?.balance === 0 ? 'sleeping' : 'idle'}
         title={t('fileComplaint')}
@@ -117,7 +119,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         />
       </ShortcutLayout>
       {!isCaseListFirst && caseList}
-      <DraftList drafts={drafts} onOpen={openDraft} />
+      {!isCompact && draftList}
     </Screen>
   );
 }

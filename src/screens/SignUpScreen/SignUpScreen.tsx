@@ -11,6 +11,7 @@ import { EmailField } from '@/features/auth/EmailField';
 import { NewPasswordField } from '@/features/auth/NewPasswordField';
 import { signUpSchema } from '@/features/auth/schemas';
 import { startSession } from '@/features/auth/session';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import type { ScreenProps } from '@/navigation/RootStack';
 import { useAppDispatch } from '@/store/hooks';
@@ -18,6 +19,7 @@ import { useAppDispatch } from '@/store/hooks';
 export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
   const { t } = useTranslation('auth');
   const dispatch = useAppDispatch();
+  const isCompact = useIsCompactLayout();
   const [signUp] = api.useSignUpMutation();
   const { form, submission } = useSubmitForm({
     schema: signUpSchema,
@@ -32,6 +34,16 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
     },
   });
 
+  // In a compact layout, a notice below the fields would be off screen beside a usable button.
+  const aiNotice = (
+    <ActionCard
+      icon="sparkles-outline"
+      tone="primary"
+      title={t('signUp.aiTitle')}
+      subtitle={t('signUp.aiMessage')}
+    />
+  );
+
   return (
     <FormScreen
       form={form}
@@ -39,7 +51,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
       title={t('signUp.title')}
       submitLabel={t('signUp.submit')}
     >
-      <MascotPrompt message={t('signUp.prompt')} />
+      {isCompact ? aiNotice : <MascotPrompt message={t('signUp.prompt')} />}
       <FormField
         name="displayName"
         nextName="email"
@@ -51,12 +63,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
       />
       <EmailField nextName="password" />
       <NewPasswordField name="password" label={t('password')} onSubmit={submission.run} />
-      <ActionCard
-        icon="sparkles-outline"
-        tone="primary"
-        title={t('signUp.aiTitle')}
-        subtitle={t('signUp.aiMessage')}
-      />
+      {!isCompact && aiNotice}
     </FormScreen>
   );
 }

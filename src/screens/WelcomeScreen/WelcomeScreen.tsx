@@ -33,7 +33,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { hasExpired, pendingLink } = useAppSelector((state) => state.session);
   const availableHeight = useWindowDimensions().height - insets.top - insets.bottom;
   const isInvited = pendingLink?.type === 'invite';
-  const contentHeight = CONTENT_HEIGHT + (hasExpired || isInvited ? BANNER_HEIGHT : 0);
+  const hasBanner = hasExpired || isInvited;
+  // A compact layout has no room for both the banner and the steps above the buttons.
+  const areStepsVisible = !(isCompact && hasBanner);
+  const contentHeight = CONTENT_HEIGHT + (hasBanner ? BANNER_HEIGHT : 0);
   const sceneHeight = Math.max(MIN_SCENE_HEIGHT, availableHeight - contentHeight);
 
   return (
@@ -46,16 +49,18 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           </AppText>
           {hasExpired && <Banner icon="key-outline" tone="energy" message={t('welcome.expired')} />}
           {isInvited && <Banner icon="heart" tone="partner" message={t('welcome.invited')} />}
-          <Column gap={isCompact ? 'xs' : 'md'} style={styles.steps}>
-            {STEPS.map(({ key, icon, tone }) => (
-              <Row key={key} gap="md">
-                <IconTile icon={icon} tone={tone} />
-                <Column isFlexible>
-                  <AppText variant="bodyBold">{t(`welcome.steps.${key}`)}</AppText>
-                </Column>
-              </Row>
-            ))}
-          </Column>
+          {areStepsVisible && (
+            <Column gap={isCompact ? 'xs' : 'md'} style={styles.steps}>
+              {STEPS.map(({ key, icon, tone }) => (
+                <Row key={key} gap="md">
+                  <IconTile icon={icon} tone={tone} />
+                  <Column isFlexible>
+                    <AppText variant="bodyBold">{t(`welcome.steps.${key}`)}</AppText>
+                  </Column>
+                </Row>
+              ))}
+            </Column>
+          )}
           <Column gap="xs">
             <Button label={t('welcome.start')} onPress={() => navigation.navigate('Age')} />
             <Button

@@ -21,7 +21,7 @@ export function ProfileCard({ profile: { displayName, email } }: { profile: Prof
         <Avatar name={displayName} tone="viewer" size={56} />
         <Column isFlexible>
           <AppText variant="bodyBold">{displayName}</AppText>
-          <AppText variant="small" color="textSecondary">
+          <AppText variant="small" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
             {email}
           </AppText>
         </Column>
