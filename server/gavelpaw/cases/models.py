@@ -20,7 +20,20 @@ class Case(Base):
     __tablename__ = "cases"
     __table_args__ = (
         CheckConstraint("(mode = 'remote') = (couple_id IS NOT NULL)", name="couple_matches_mode"),
-        Index("ix_cases_couple_id_status", "couple_id", "status"),
+        # The included columns let the board tally a couple's cases without reading the table.
+        Index(
+            "ix_cases_couple_id_status",
+            "couple_id",
+            "status",
+            postgresql_include=[
+                "id",
+                "owner_id",
+                "judged_at",
+                "number",
+                "is_ready_a",
+                "is_ready_b",
+            ],
+        ),
         Index(
             "uq_cases_awaiting_reply",
             "couple_id",

@@ -136,7 +136,19 @@ def upgrade() -> None:
         sa.CheckConstraint(
             "(mode = 'remote') = (couple_id IS NOT NULL)", name="couple_matches_mode"
         ),
-        sa.Index("ix_cases_couple_id_status", "couple_id", "status"),
+        sa.Index(
+            "ix_cases_couple_id_status",
+            "couple_id",
+            "status",
+            postgresql_include=[
+                "id",
+                "owner_id",
+                "judged_at",
+                "number",
+                "is_ready_a",
+                "is_ready_b",
+            ],
+        ),
         sa.Index(
             "ix_cases_expires_at", "expires_at", postgresql_where=sa.text("expires_at IS NOT NULL")
         ),
