@@ -43,7 +43,7 @@ export const boardScenes: SceneGroup = {
     },
     {
       id: 'unlinked',
-      description: 'Unlinked, with each kind of outcome',
+      description: 'Unlinked, with cases that have no score',
       arrange: async (phone, content) => {
         const couple = await createCouple();
         const { jamie } = couple;

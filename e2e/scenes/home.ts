@@ -18,6 +18,10 @@ export const homeScenes: SceneGroup = {
       arrange: async (phone, content) => {
         await phone.launch(await getAccountWithHistory(content));
         await phone.home.waitUntilLoaded();
+        await phone
+          .getButton(/New verdict$/)
+          .first()
+          .waitFor();
       },
     },
     {
