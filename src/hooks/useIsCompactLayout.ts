@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_WIDTH = 340;
+const MIN_REGULAR_WIDTH = 355;
 
 /** True on narrow phones and with large text, where side-by-side content no longer fits. */
 export function useIsCompactLayout(): boolean {

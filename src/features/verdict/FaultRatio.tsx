@@ -30,7 +30,7 @@ function FaultFigure({ participant, percent }: { participant: Participant; perce
   return (
     <Row
       isFlexible
-      gap="md"
+      gap="sm"
       align="flex-end"
       style={isTrailing && { flexDirection: 'row-reverse' }}
     >
@@ -87,7 +87,7 @@ export function FaultRatio({ participants: [viewer, partner], isRevealing }: Fau
 
   return (
     <Column accessible role="img" aria-label={accessibilityLabel} gap="sm">
-      <Row gap="md">
+      <Row gap="sm">
         <FaultFigure participant={viewer} percent={displayedPercent} />
         <FaultFigure participant={partner} percent={100 - displayedPercent} />
       </Row>
