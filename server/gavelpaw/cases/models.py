@@ -137,6 +137,10 @@ class StoredVerdict(Base):
         CheckConstraint(
             "fault_a BETWEEN 0 AND 100 AND fault_a + fault_b = 100", name="faults_sum_to_100"
         ),
+        # The list and the board read these columns without the rows, which the text makes wide.
+        Index(
+            "ix_verdicts_faults", "case_id", postgresql_include=["is_scored", "fault_a", "fault_b"]
+        ),
     )
 
     case_id: Mapped[UUID] = mapped_column(

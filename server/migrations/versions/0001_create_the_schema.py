@@ -212,6 +212,9 @@ def upgrade() -> None:
         sa.CheckConstraint(
             "fault_a BETWEEN 0 AND 100 AND fault_a + fault_b = 100", name="faults_sum_to_100"
         ),
+        sa.Index(
+            "ix_verdicts_faults", "case_id", postgresql_include=["is_scored", "fault_a", "fault_b"]
+        ),
     )
     op.create_table(
         "reports",
