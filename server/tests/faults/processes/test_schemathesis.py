@@ -22,6 +22,8 @@ async def test_generated_requests_get_only_declared_responses(
     await jamie.buy_coffee()
 
     schemathesis = await asyncio.create_subprocess_exec(
+        # The script's own shebang can be relative to the server directory.
+        sys.executable,
         Path(sys.executable).with_name("schemathesis"),
         "run",
         SERVER_DIRECTORY / "openapi.json",
