@@ -7,7 +7,7 @@ import {
   setEnergy,
 } from '@test/factories';
 import { press } from '@test/interactions';
-import { failRequests } from '@test/platform/network';
+import { failRequests, requestLog } from '@test/platform/network';
 import { renderApp } from '@test/renderApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
@@ -59,8 +59,11 @@ it('loads the next page at the end of the list', async () => {
 
 it('shows the empty history after Retry', async () => {
   const restoreRequests = failRequests('GET /board');
-  await openBoard(await createUser());
-  await screen.findByText('That didn’t load');
+  await renderApp({ user: await createUser() });
+  // The socket's first message refetches everything, which would load the board without Retry.
+  await waitFor(() => expect(requestLog).toContain('GET /notifications'));
+  await press('Record board');
+  await screen.findByRole('button', { name: 'Retry', disabled: false });
 
   restoreRequests();
   await press('Retry');
