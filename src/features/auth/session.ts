@@ -52,7 +52,11 @@ export function signOut(): AppThunk {
 
 export function deleteAccount(): AppThunk {
   return async (dispatch) => {
-    // First, because after a lost response nobody could sign in to remove this data.
+    // Local data goes before the request, since after a lost response nobody could sign in to
+    // remove it. Reading the profile first keeps that data when the server is unreachable.
+    await dispatch(
+      api.endpoints.getProfile.initiate(undefined, { forceRefetch: true, subscribe: false }),
+    ).unwrap();
     dispatch(removeAccountData());
     await dispatch(api.endpoints.deleteAccount.initiate(undefined, { track: false })).unwrap();
     await dispatch(clearSession());

@@ -134,6 +134,17 @@ test.each([
   expect(storedText).not.toContain(user.email);
 });
 
+test('deleting the account while offline keeps the drafts', async () => {
+  const { device } = await openSettingsWithDraft();
+  setIsOffline(true);
+
+  await press('Delete account');
+  pressInDialog('Delete for good');
+
+  await screen.findByText(NETWORK_ERROR);
+  expect([...device.keyValueStorage.entries.values()].join()).toContain(COMPLAINT_TEXT);
+});
+
 test('deleting the account removes it from the server', async () => {
   await openSettings();
 
